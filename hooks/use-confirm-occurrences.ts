@@ -1,0 +1,35 @@
+import { toast } from "sonner-native";
+
+import { confirmOccurrences, reverseConfirmations } from "@/db/commands/confirmations";
+import type { NewConfirmation } from "@/libs/ledger/confirmations";
+
+import { useCommand } from "./use-command";
+
+const UNDO_TOAST_MILLISECONDS = 6000;
+
+/** Returns the function that saves confirmations and offers Undo. It resolves to whether they were saved. */
+export function useConfirmOccurrences(): (
+  newConfirmations: NewConfirmation[],
+  successMessage: string,
+) => Promise<boolean> {
+  const confirm = useCommand("confirm", confirmOccurrences);
+  const reverse = useCommand("undo-confirmation", reverseConfirmations);
+
+  return async (newConfirmations, successMessage) => {
+    const result = await confirm(newConfirmations);
+    if (!result.ok) return false;
+
+    let isUndone = false;
+    const undoConfirmations = (): void => {
+      if (isUndone) return;
+      isUndone = true;
+      toast.dismiss(toastId);
+      void reverse({ confirmationIds: result.output, reason: "Undone" });
+    };
+    const toastId = toast.success(successMessage, {
+      duration: UNDO_TOAST_MILLISECONDS,
+      action: { label: "Undo", onClick: undoConfirmations },
+    });
+    return true;
+  };
+}

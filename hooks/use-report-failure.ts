@@ -1,0 +1,37 @@
+import { useCallback } from "react";
+import { toast } from "sonner-native";
+
+import { recordFailure } from "@/db/failures";
+import { getErrorCode } from "@/libs/feedback/diagnostics";
+
+import { useDatabase, useServices } from "./use-services";
+
+/** Returns the function that records only `operation` and the error's code in the diagnostics. */
+export function useRecordFailure(): (operation: string, error: unknown) => void {
+  const database = useDatabase();
+  const { clock } = useServices();
+  return useCallback(
+    (operation, error) =>
+      recordFailure(database, {
+        at: clock.getNow().toISOString(),
+        operation,
+        errorCode: getErrorCode(error),
+      }),
+    [database, clock],
+  );
+}
+
+/** Returns the function that records a failure and shows `userMessage`. */
+export function useReportFailure(): (
+  operation: string,
+  error: unknown,
+  userMessage: string,
+) => void {
+  const { device } = useServices();
+  const record = useRecordFailure();
+  return (operation, error, userMessage) => {
+    record(operation, error);
+    device.playHaptic("error");
+    toast.error(userMessage);
+  };
+}
