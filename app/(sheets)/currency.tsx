@@ -1,0 +1,1 @@
+export { CurrencySheet as default } from "@/components/pickers/currency-sheet";

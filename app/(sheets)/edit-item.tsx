@@ -1,0 +1,1 @@
+export { ItemEditorSheet as default } from "@/components/editor/item-editor-sheet";

@@ -1,0 +1,1 @@
+export { EraseSheet as default } from "@/components/settings/erase-sheet";

@@ -1,0 +1,1 @@
+export { FeedbackSheet as default } from "@/components/feedback/feedback-sheet";

@@ -1,0 +1,1 @@
+export { TileSheet as default } from "@/components/pickers/tile-sheet";
