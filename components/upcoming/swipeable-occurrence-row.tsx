@@ -15,7 +15,7 @@ import { openOccurrence } from "@/hooks/navigation";
 import { useConfirmOccurrences } from "@/hooks/use-confirm-occurrences";
 import { capitalizeText, OUTCOME_LABELS } from "@/libs/display/labels";
 import { buildProjectedConfirmation } from "@/libs/ledger/confirmations";
-import { getOccurrenceKey, type Occurrence } from "@/libs/ledger/occurrences";
+import type { Occurrence } from "@/libs/ledger/occurrences";
 import { OUTCOMES, type Outcome } from "@/libs/ledger/records";
 
 const SWIPE_THRESHOLD = 110;
@@ -45,13 +45,12 @@ export function SwipeableOccurrenceRow({ occurrence }: { occurrence: Occurrence 
   const isSwipingRef = useRef(false);
   const isConfirmedRef = useRef(false);
 
-  // The list recycles this row for other occurrences.
-  const occurrenceKey = getOccurrenceKey(occurrence);
+  // The list recycles this row for other occurrences, and for the same one after Undo.
   useEffect(() => {
     swipeableRef.current?.reset();
     isSwipingRef.current = false;
     isConfirmedRef.current = false;
-  }, [occurrenceKey]);
+  }, [occurrence]);
 
   const confirmOutcome = async (outcome: Outcome): Promise<void> => {
     if (isConfirmedRef.current) return;

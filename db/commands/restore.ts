@@ -12,7 +12,7 @@ import type { CommandContext } from "./command-context";
 
 export interface RestoreContext extends CommandContext {
   crypto: CryptoService;
-  recoveryStore: FileStore;
+  recoveryStore: Pick<FileStore, "writeFile">;
 }
 
 export interface RestoreRequest {

@@ -18,7 +18,7 @@ import { DEFAULT_REMINDER_TIME } from "@/libs/settings";
 
 import { loadFile } from "./load-file";
 import { parseOptions } from "./options";
-import { createMemoryDatabase } from "../node/database";
+import { openNodeDatabase } from "../node/database";
 import { nodeCrypto, US_LOCALE } from "../node/services";
 
 function buildReport({ database, today }: ExportContext, clock: Clock, range: DateRange): object {
@@ -52,7 +52,7 @@ async function inspectLedger(): Promise<string> {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const now = options.now ? toInstant(options.now, timeZone) : new Date();
   const clock: Clock = { getNow: () => now, getTimeZone: () => timeZone };
-  const commandContext = createCommandContext(await createMemoryDatabase(), {
+  const commandContext = createCommandContext(await openNodeDatabase(), {
     clock,
     crypto: nodeCrypto,
   });

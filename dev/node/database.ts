@@ -17,8 +17,8 @@ export function readMigrations(): MigrationBundle {
   return { journal, migrations: Object.fromEntries(entries) };
 }
 
-export async function createMemoryDatabase(): Promise<Database> {
-  const database = drizzle(new Sqlite(":memory:"));
+export async function openNodeDatabase(filePath: string = ":memory:"): Promise<Database> {
+  const database = drizzle(new Sqlite(filePath));
   await prepareDatabase(database, readMigrations());
   return database;
 }

@@ -34,6 +34,11 @@ export interface RowContext extends ImportOptions {
   headerCurrencyText: string;
 }
 
+/** Returns whether the row comes from Duedot's own export. */
+export function isOwnRow(values: RowValues): boolean {
+  return values.section.toLowerCase() === "item";
+}
+
 function resolveDateOrder(texts: string[], answers: ImportAnswers): DateOrder {
   const detection = detectDateOrder(texts);
   if ("order" in detection) return detection.order;
@@ -47,7 +52,9 @@ function resolveDecimalMark(rows: RowValues[], answers: ImportAnswers): DecimalM
       ({ amount }) => detectDecimalMark(splitAmountText(amount)?.numberText ?? "") ?? [],
     ),
   );
-  return provenMarks.size === 1 ? [...provenMarks][0] : (answers.decimalMark ?? null);
+  if (provenMarks.size === 1) return [...provenMarks][0];
+  const isUneditedExport = rows.every((values) => isOwnRow(values) && !values.amount.includes(","));
+  return isUneditedExport ? "." : (answers.decimalMark ?? null);
 }
 
 export function buildRowContext(

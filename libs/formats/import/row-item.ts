@@ -23,7 +23,7 @@ import { cleanText } from "../../ledger/text";
 import { unescapeFormula } from "../formula-escape";
 import { splitAmountText } from "./amount-text";
 import { RowRejection } from "./questions";
-import type { RowContext, RowValues } from "./row-context";
+import { isOwnRow, type RowContext, type RowValues } from "./row-context";
 import { readRowPrice } from "./row-price";
 import { readRowDate, readRowSchedule } from "./row-schedule";
 
@@ -35,10 +35,6 @@ export interface ImportedItem extends NewItem {
 const PAUSED_PATTERN = /^(paused?|disabled|inactive|on hold|suspended|no|false|0)$/i;
 const CANCELLED_PATTERN = /^(cancell?ed|ended|expired|terminated)$/i;
 const TRIAL_PATTERN = /^(free )?trial(ing)?$/i;
-
-function isOwnRow(values: RowValues): boolean {
-  return values.section.toLowerCase() === "item";
-}
 
 function readText(
   values: RowValues,
