@@ -154,7 +154,7 @@ export const confirmations = sqliteTable(
     uniqueIndex("confirmations_one_unreversed")
       .on(table.itemId, table.dueDate)
       .where(sql`${table.reversedAt} is null`),
-    index("confirmations_by_item").on(table.itemId),
+    index("confirmations_by_item").on(table.itemId, table.dueDate, table.reversedAt),
     index("confirmations_by_due_date").on(table.dueDate),
     index("confirmations_by_actual_date").on(table.actualDate),
     check("confirmations_due_date", isDateOrNull(table.dueDate)),

@@ -5,6 +5,7 @@ import type { LedgerDiff } from "@/libs/ledger/restore-plan";
 import type { LedgerChange } from "@/libs/ledger/write-context";
 
 import { defineStatement, type Database } from "./database";
+import { createRowEncoder } from "./row-codec";
 import { confirmations, historyEvents, items, pauseSpans, priceSegments } from "./schema";
 
 type Upsert<Row> = (database: Database, rows: Row[] | undefined) => void;
@@ -13,10 +14,11 @@ function defineUpsert<Table extends SQLiteTable & { id: SQLiteColumn }>(
   table: Table,
 ): Upsert<Table["$inferSelect"]> {
   const columnNames = Object.keys(getTableColumns(table));
+  const encodeRow = createRowEncoder(table);
   const getStatement = defineStatement((database) =>
     database
       .insert<SQLiteTable>(table)
-      .values(Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)])))
+      .values(Object.fromEntries(columnNames.map((name) => [name, sql`${sql.placeholder(name)}`])))
       .onConflictDoUpdate({
         target: table.id,
         set: Object.fromEntries(
@@ -29,7 +31,7 @@ function defineUpsert<Table extends SQLiteTable & { id: SQLiteColumn }>(
   );
   return (database, rows = []) => {
     const statement = getStatement(database);
-    for (const row of rows) statement.run(row);
+    for (const row of rows) statement.run(encodeRow(row));
   };
 }
 

@@ -1,11 +1,15 @@
 import { useState } from "react";
 
-import { restoreLedger, writeRecoveryCopy } from "@/db/commands/restore";
-import { loadLedgerData } from "@/db/queries/ledger-data";
+import {
+  commitRestore,
+  previewRestore,
+  writeRecoveryCopy,
+  type RestorePreview,
+} from "@/db/commands/restore";
 import { loadSettings } from "@/db/settings";
 import { readBackup, type Backup } from "@/libs/formats/backup/backup-file";
 import type { FileRejection } from "@/libs/formats/file-rejection";
-import { planRestore, type RestoreMode, type RestorePlan } from "@/libs/ledger/restore-plan";
+import type { RestoreMode } from "@/libs/ledger/restore-plan";
 import type { PickedFile } from "@/libs/services/files";
 
 import { useCommand } from "./use-command";
@@ -16,20 +20,14 @@ import { useTask } from "./use-task";
 
 export type RestoreSource = "picked-file" | "recovery-copy";
 
-export interface RestorePreview {
-  backup: Backup;
-  mode: RestoreMode;
-  plan: RestorePlan;
-}
-
 interface Restore {
   stepLabel: string | null;
   rejection: FileRejection | null;
   preview: RestorePreview | null;
   isDone: boolean;
   loadFile: () => Promise<void>;
-  previewRestore: (backup: Backup, mode: RestoreMode) => Promise<void>;
-  commitRestore: (preview: RestorePreview) => Promise<void>;
+  showPreview: (backup: Backup, mode: RestoreMode) => Promise<void>;
+  confirmRestore: (preview: RestorePreview) => Promise<void>;
 }
 
 export function useRestore(source: RestoreSource): Restore {
@@ -39,14 +37,13 @@ export function useRestore(source: RestoreSource): Restore {
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const [isDone, setIsDone] = useState(false);
 
-  const previewRestore = useTask(
+  const showPreview = useTask(
     "preview-restore",
     "The backup couldn’t be compared. Nothing was changed.",
     async (backup: Backup, mode: RestoreMode) => {
-      const plan = await runStep("Comparing with your ledger", () =>
-        planRestore(loadLedgerData(database), backup.data, mode),
+      setPreview(
+        await runStep("Comparing with your ledger", () => previewRestore(database, backup, mode)),
       );
-      setPreview({ backup, mode, plan });
     },
   );
 
@@ -60,21 +57,21 @@ export function useRestore(source: RestoreSource): Restore {
     isUndo ? openRecoveryCopy : files.pickFile,
     async (file) => {
       const backup = await runStep("Checking the backup", () => readBackup(file, crypto));
-      await previewRestore(backup, isUndo ? "replace" : "merge");
+      await showPreview(backup, isUndo ? "replace" : "merge");
     },
   );
 
-  const runRestore = useCommand("restore", async (context, { backup, mode }: RestorePreview) => {
-    const fileName = await runStep("Saving a recovery copy", () =>
-      writeRecoveryCopy({ ...context, crypto, recoveryStore }),
+  const runRestore = useCommand("restore", async (context, confirmedPreview: RestorePreview) => {
+    const recoveryFileName = await runStep("Saving a recovery copy", () =>
+      writeRecoveryCopy({ ...context, crypto, recoveryStore }, confirmedPreview),
     );
     await runStep("Writing your ledger", () =>
-      restoreLedger(database, { data: backup.data, mode }, fileName),
+      commitRestore(database, confirmedPreview, recoveryFileName),
     );
     setIsDone(true);
   });
 
-  const commitRestore = useTask(
+  const confirmRestore = useTask(
     "delete-recovery-copy",
     "An older recovery copy couldn’t be removed.",
     async (confirmedPreview: RestorePreview) => {
@@ -85,5 +82,5 @@ export function useRestore(source: RestoreSource): Restore {
     },
   );
 
-  return { stepLabel, rejection, preview, isDone, loadFile, previewRestore, commitRestore };
+  return { stepLabel, rejection, preview, isDone, loadFile, showPreview, confirmRestore };
 }

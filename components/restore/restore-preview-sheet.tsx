@@ -13,7 +13,7 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { ListSheet } from "@/components/ui/sheet";
 import { closeScreen } from "@/hooks/navigation";
 import { useEnvironment } from "@/hooks/use-environment";
-import type { RestorePreview } from "@/hooks/use-restore";
+import type { RestorePreview } from "@/db/commands/restore";
 import { describeItemUpdate } from "@/libs/display/item-update";
 import { KIND_LABELS } from "@/libs/display/labels";
 import { getPriceInForce } from "@/libs/ledger/prices";

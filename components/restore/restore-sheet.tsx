@@ -46,7 +46,7 @@ function describeCounts(plan: RestorePlan, formatter: Formatter): string {
 
 export function RestoreSheet({ source }: { source: RestoreSource }): ReactElement {
   const { formatter } = useEnvironment();
-  const { stepLabel, rejection, preview, isDone, loadFile, previewRestore, commitRestore } =
+  const { stepLabel, rejection, preview, isDone, loadFile, showPreview, confirmRestore } =
     useRestore(source);
   const [isConfirming, setIsConfirming] = useState(false);
   const { sheetTitle, title, message, loadLabel, retryLabel } = SOURCE_TEXTS[source];
@@ -93,7 +93,7 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
         primaryButton={{
           label: isReplace ? "Replace now" : "Merge now",
           variant: isReplace ? "destructive" : "primary",
-          onPress: () => commitRestore(preview),
+          onPress: () => confirmRestore(preview),
         }}
         secondaryAction={{ label: "Back to preview", onPress: () => setIsConfirming(false) }}
       />
@@ -104,7 +104,7 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
       sheetTitle={sheetTitle}
       preview={preview}
       onModeChange={
-        source === "picked-file" ? (mode) => previewRestore(preview.backup, mode) : undefined
+        source === "picked-file" ? (mode) => showPreview(preview.backup, mode) : undefined
       }
       onContinue={() => setIsConfirming(true)}
     />

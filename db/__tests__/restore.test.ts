@@ -6,11 +6,13 @@ import { createTestLedger, getSqliteErrorCode } from "@/test/fixtures/ledger";
 import {
   buildConfirmation,
   buildHistoryEvent,
+  buildLedgerData,
   buildSegment,
   buildSpan,
   TIMESTAMP,
 } from "@/test/fixtures/records";
 
+import { commitRestore, previewRestore } from "../commands/restore";
 import { loadSettings, updateSettings } from "../settings";
 
 /** Checks `verifyPhones` on two ledgers that share one history and then diverge. */
@@ -127,6 +129,16 @@ describe.each(["merge", "replace"])("%s", (mode) => {
 
     expect(loadSettings(ledger.database).reminderTime).toBe("18:30");
   });
+});
+
+test("Replace also removes an item that was added after the preview", async () => {
+  const ledger = await createTestLedger();
+  const preview = previewRestore(ledger.database, { data: buildLedgerData() }, "replace");
+  ledger.addItem();
+
+  commitRestore(ledger.database, preview);
+
+  expect(ledger.loadData()).toEqual(buildLedgerData());
 });
 
 test("Replace can swap which of two confirmations is the reversed one", async () => {

@@ -19,7 +19,7 @@ CREATE TABLE `confirmations` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `confirmations_one_unreversed` ON `confirmations` (`itemId`,`dueDate`) WHERE "confirmations"."reversedAt" is null;--> statement-breakpoint
-CREATE INDEX `confirmations_by_item` ON `confirmations` (`itemId`);--> statement-breakpoint
+CREATE INDEX `confirmations_by_item` ON `confirmations` (`itemId`,`dueDate`,`reversedAt`);--> statement-breakpoint
 CREATE INDEX `confirmations_by_due_date` ON `confirmations` (`dueDate`);--> statement-breakpoint
 CREATE INDEX `confirmations_by_actual_date` ON `confirmations` (`actualDate`);--> statement-breakpoint
 CREATE TABLE `failures` (

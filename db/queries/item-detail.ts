@@ -6,6 +6,7 @@ import type { Confirmation, HistoryEvent } from "@/libs/ledger/records";
 import type { MoneySum } from "@/libs/ledger/totals";
 
 import { defineStatement, type Database } from "../database";
+import { prepareRowQuery } from "../row-codec";
 import { confirmations, historyEvents } from "../schema";
 import { findTrackedItem } from "./items";
 import { sumChargesOfItem } from "./totals";
@@ -21,22 +22,18 @@ export interface ItemDetail extends ItemOverview {
 const lastInsertedFirst = desc(sql`rowid`);
 
 const getStatements = defineStatement((database) => ({
-  confirmations: database
-    .select()
-    .from(confirmations)
-    .where(eq(confirmations.itemId, sql.placeholder("itemId")))
-    .orderBy(
+  confirmations: prepareRowQuery(database, confirmations, {
+    where: eq(confirmations.itemId, sql.placeholder("itemId")),
+    orderBy: [
       desc(confirmations.dueDate),
       sql`${confirmations.reversedAt} is not null`,
       lastInsertedFirst,
-    )
-    .prepare(),
-  historyEvents: database
-    .select()
-    .from(historyEvents)
-    .where(eq(historyEvents.itemId, sql.placeholder("itemId")))
-    .orderBy(desc(sql`julianday(${historyEvents.at})`), lastInsertedFirst)
-    .prepare(),
+    ],
+  }),
+  historyEvents: prepareRowQuery(database, historyEvents, {
+    where: eq(historyEvents.itemId, sql.placeholder("itemId")),
+    orderBy: [desc(sql`julianday(${historyEvents.at})`), lastInsertedFirst],
+  }),
 }));
 
 export function findItemDetail(

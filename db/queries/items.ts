@@ -1,51 +1,53 @@
-import { and, between, count, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, between, count, desc, eq, isNotNull, isNull, sql, type SQL } from "drizzle-orm";
 
 import { joinItemTerms } from "@/libs/ledger/item-terms";
-import type { DateRange } from "@/libs/ledger/local-date";
+import type { DateRange, LocalDate } from "@/libs/ledger/local-date";
 import type { TrackedItem } from "@/libs/ledger/occurrences";
 import type { ItemTerms } from "@/libs/ledger/records";
 
 import { defineStatement, type Database } from "../database";
+import { prepareRowQuery } from "../row-codec";
 import { confirmations, items, pauseSpans, priceSegments } from "../schema";
 
 const itemIdParameter = sql.placeholder("itemId");
-const isUnreversed = isNull(confirmations.reversedAt);
+
+/** Reads one joined string per item, which is far cheaper than one row per confirmation. */
+function prepareConfirmedDatesQuery(
+  database: Database,
+  condition?: SQL,
+): (parameters?: Record<string, string>) => Map<string, LocalDate[]> {
+  const statement = database
+    .select({ itemId: confirmations.itemId, dueDates: sql`group_concat(${confirmations.dueDate})` })
+    .from(confirmations)
+    .where(and(isNull(confirmations.reversedAt), condition))
+    .groupBy(confirmations.itemId)
+    .prepare();
+  return (parameters) =>
+    new Map(
+      statement.values(parameters).map(([itemId, dueDates]) => [itemId, dueDates.split(",")]),
+    );
+}
 
 const getStatements = defineStatement((database) => ({
-  allItems: database.select().from(items).prepare(),
-  allSegments: database.select().from(priceSegments).prepare(),
-  allSpans: database.select().from(pauseSpans).prepare(),
-  // One joined string per item is far cheaper to read than one row per confirmation.
-  confirmedDatesInRange: database
-    .select({
-      itemId: confirmations.itemId,
-      dueDates: sql<string>`group_concat(${confirmations.dueDate})`,
-    })
-    .from(confirmations)
-    .where(
-      and(
-        isUnreversed,
-        between(confirmations.dueDate, sql.placeholder("from"), sql.placeholder("to")),
-      ),
-    )
-    .groupBy(confirmations.itemId)
-    .prepare(),
-  item: database.select().from(items).where(eq(items.id, itemIdParameter)).prepare(),
-  segmentsOfItem: database
-    .select()
-    .from(priceSegments)
-    .where(eq(priceSegments.itemId, itemIdParameter))
-    .prepare(),
-  spansOfItem: database
-    .select()
-    .from(pauseSpans)
-    .where(eq(pauseSpans.itemId, itemIdParameter))
-    .prepare(),
-  confirmedDatesOfItem: database
-    .select({ dueDate: confirmations.dueDate })
-    .from(confirmations)
-    .where(and(isUnreversed, eq(confirmations.itemId, itemIdParameter)))
-    .prepare(),
+  allItems: prepareRowQuery(database, items),
+  allSegments: prepareRowQuery(database, priceSegments),
+  allSpans: prepareRowQuery(database, pauseSpans),
+  allConfirmedDates: prepareConfirmedDatesQuery(database),
+  confirmedDatesInRange: prepareConfirmedDatesQuery(
+    database,
+    between(confirmations.dueDate, sql.placeholder("from"), sql.placeholder("to")),
+  ),
+  item: prepareRowQuery(database, items, { where: eq(items.id, itemIdParameter) }),
+  segmentsOfItem: prepareRowQuery(database, priceSegments, {
+    where: eq(priceSegments.itemId, itemIdParameter),
+  }),
+  spansOfItem: prepareRowQuery(database, pauseSpans, {
+    where: eq(pauseSpans.itemId, itemIdParameter),
+  }),
+  confirmedDatesOfItem: prepareConfirmedDatesQuery(
+    database,
+    eq(confirmations.itemId, itemIdParameter),
+  ),
 }));
 
 /** Returns the terms of every item, in name order. */
@@ -58,13 +60,17 @@ export function loadAllTerms(database: Database): ItemTerms[] {
   });
 }
 
-/** Returns every item in name order, each with its confirmed due dates inside `range`. */
-export function loadTrackedItems(database: Database, range: DateRange): TrackedItem[] {
-  const rows = getStatements(database).confirmedDatesInRange.all({ ...range });
-  const dueDatesByItemId = new Map(rows.map(({ itemId, dueDates }) => [itemId, dueDates]));
-  return loadAllTerms(database).map((terms) => ({
-    ...terms,
-    confirmedDates: new Set(dueDatesByItemId.get(terms.item.id)?.split(",")),
+/** Returns every item in name order with its confirmed due dates, or only those in `range`. */
+export function loadTrackedItems(database: Database, range?: DateRange): TrackedItem[] {
+  const statements = getStatements(database);
+  const datesByItemId = range
+    ? statements.confirmedDatesInRange({ ...range })
+    : statements.allConfirmedDates();
+  return loadAllTerms(database).map(({ item, priceSegments, pauseSpans }) => ({
+    item,
+    priceSegments,
+    pauseSpans,
+    confirmedDates: new Set(datesByItemId.get(item.id)),
   }));
 }
 
@@ -77,9 +83,7 @@ export function findTrackedItem(database: Database, itemId: string): TrackedItem
     item,
     priceSegments: statements.segmentsOfItem.all({ itemId }),
     pauseSpans: statements.spansOfItem.all({ itemId }),
-    confirmedDates: new Set(
-      statements.confirmedDatesOfItem.all({ itemId }).map(({ dueDate }) => dueDate),
-    ),
+    confirmedDates: new Set(statements.confirmedDatesOfItem({ itemId }).get(itemId)),
   };
 }
 

@@ -3,14 +3,15 @@ import { count } from "drizzle-orm";
 import type { Confirmation, LedgerData } from "@/libs/ledger/records";
 
 import { defineStatement, type Database } from "../database";
+import { prepareRowQuery } from "../row-codec";
 import { confirmations, historyEvents, items, pauseSpans, priceSegments } from "../schema";
 
 const getStatements = defineStatement((database) => ({
-  items: database.select().from(items).orderBy(items.id).prepare(),
-  priceSegments: database.select().from(priceSegments).orderBy(priceSegments.id).prepare(),
-  pauseSpans: database.select().from(pauseSpans).orderBy(pauseSpans.id).prepare(),
-  confirmations: database.select().from(confirmations).orderBy(confirmations.id).prepare(),
-  historyEvents: database.select().from(historyEvents).orderBy(historyEvents.id).prepare(),
+  items: prepareRowQuery(database, items, { orderBy: [items.id] }),
+  priceSegments: prepareRowQuery(database, priceSegments, { orderBy: [priceSegments.id] }),
+  pauseSpans: prepareRowQuery(database, pauseSpans, { orderBy: [pauseSpans.id] }),
+  confirmations: prepareRowQuery(database, confirmations, { orderBy: [confirmations.id] }),
+  historyEvents: prepareRowQuery(database, historyEvents, { orderBy: [historyEvents.id] }),
   itemCount: database.select({ rowCount: count() }).from(items).prepare(),
   confirmationCount: database.select({ rowCount: count() }).from(confirmations).prepare(),
 }));

@@ -2,7 +2,6 @@ import { and, between, desc, eq, isNull, lt, sql } from "drizzle-orm";
 
 import { summarizeItem, type ItemSummary } from "@/libs/ledger/item-list";
 import {
-  ALL_DATES,
   getRangeFrom,
   isLocalDate,
   type DateRange,
@@ -58,7 +57,7 @@ const getStatements = defineStatement((database) => {
 });
 
 export function loadUpcoming(database: Database, today: LocalDate): Upcoming {
-  return buildUpcoming(loadTrackedItems(database, ALL_DATES), today);
+  return buildUpcoming(loadTrackedItems(database), today);
 }
 
 export function loadItemSummaries(database: Database, today: LocalDate): ItemSummary[] {

@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
 
 import { importItems } from "@/db/commands/import-items";
-import { restoreLedger } from "@/db/commands/restore";
+import { commitRestore, previewRestore } from "@/db/commands/restore";
 import type { ExportContext } from "@/db/exports";
 import { loadItemSummaries } from "@/db/queries/occurrences";
 import { readBackup } from "@/libs/formats/backup/backup-file";
@@ -55,7 +55,7 @@ export async function loadFile(
 ): Promise<string[]> {
   const file = { byteCount: (await stat(path)).size, readBytes: () => readFile(path) };
   if (SPREADSHEET_PATH_PATTERN.test(path)) return importCsv(context, file, defaultCurrency);
-  const { data } = await readBackup(file, context.crypto);
-  restoreLedger(context.database, { data, mode: "merge" });
+  const backup = await readBackup(file, context.crypto);
+  commitRestore(context.database, previewRestore(context.database, backup, "merge"));
   return [];
 }

@@ -17,9 +17,10 @@ const EPOCH_YEAR = 1970;
 const MEAN_DAYS_PER_MONTH = 365.2425 / 12;
 const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-\d{2}$/;
 
-// Both conversions are memoized because they dominate a projection on an engine without a JIT.
+// Memoized, because they dominate a projection or a restore on an engine without a JIT.
 const firstDayNumberByMonthIndex = new Map<number, number>();
 const dateByDayNumber = new Map<number, LocalDate>();
+const validDates = new Set<string>();
 
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
@@ -88,11 +89,13 @@ export function fromDayNumber(dayNumber: number): LocalDate {
 
 /** Returns whether `text` is a real calendar date from `MIN_DATE` to `MAX_DATE`. */
 export function isLocalDate(text: string): boolean {
-  return (
+  if (validDates.has(text)) return true;
+  const isValid =
     LOCAL_DATE_PATTERN.test(text) &&
     isDateInRange(text, ALL_DATES) &&
-    fromDayNumber(toDayNumber(text)) === text
-  );
+    fromDayNumber(toDayNumber(text)) === text;
+  if (isValid) validDates.add(text);
+  return isValid;
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {

@@ -12,7 +12,7 @@ export function cleanText(text: string): string {
   return removeUnstorableCharacters(text).trim();
 }
 
-/** Lowercases `text` and removes its diacritics, for comparisons that ignore both. */
+/** Lowercases `text` and removes diacritics and width variants, for tolerant comparisons. */
 export function foldText(text: string): string {
-  return text.normalize("NFD").replace(COMBINING_MARKS, "").toLowerCase();
+  return text.normalize("NFKD").replace(COMBINING_MARKS, "").toLowerCase();
 }

@@ -1,4 +1,3 @@
-import canonicalize from "canonicalize";
 import { z } from "zod";
 
 import type { Timestamp } from "../../ledger/ordering";
@@ -6,6 +5,7 @@ import { timestampSchema, type LedgerData } from "../../ledger/records";
 import type { CryptoService } from "../../services/crypto";
 import type { InputFile } from "../../services/files";
 import { FileRejection, readUtf8Text } from "../file-rejection";
+import { computeChecksum } from "./checksum";
 import { validateLedgerData } from "./validate-ledger-data";
 
 const SCHEMA_VERSION = 1;
@@ -22,10 +22,6 @@ const envelopeSchema = z.object({
   data: z.looseObject({}),
   checksum: z.string(),
 });
-
-async function computeChecksum(data: object, crypto: CryptoService): Promise<string> {
-  return crypto.computeSha256(String(canonicalize(data)));
-}
 
 export async function writeBackup(
   { exportedAt, data }: Backup,

@@ -99,7 +99,7 @@ function findRelationFault(data: BackupData): RecordFault | undefined {
 
 /** Returns the records of `uncheckedData` with defaults for omitted fields, or throws a `FileRejection`. */
 export function validateLedgerData(uncheckedData: Record<string, unknown>): LedgerData {
-  const { data, error } = backupDataSchema.safeParse(uncheckedData);
+  const { data, error } = z.compile(backupDataSchema).safeParse(uncheckedData);
   if (!data) {
     const [table, rowIndex, field] = error.issues[0].path as [keyof LedgerData, number?, string?];
     throw buildInvalidRecordRejection(uncheckedData, {

@@ -14,7 +14,7 @@ const NUMBER_PATTERN = /\d(?:[\d.,'\u2019\u066C\s]*\d)?/;
 
 /** Splits an amount cell into its parts. Returns null unless it holds exactly one number. */
 export function splitAmountText(text: string): AmountText | null {
-  const [priceText, cycleText = ""] = normalizeDigits(text)
+  const [priceText, cycleText = ""] = normalizeDigits(text.normalize("NFKC"))
     .replace(ARABIC_DECIMAL_MARK, ".")
     .replace(/[.,/][-\u2013]+/, "") // `12,-` is a whole amount.
     .replace(/(^|[^\p{L}\d])([.,]\d)/u, (_, prefix, fraction) => `${prefix}0${fraction}`)

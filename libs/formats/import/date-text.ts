@@ -1,6 +1,7 @@
 import {
   addMonths,
   buildDate,
+  fromDayNumber,
   getMonth,
   getYear,
   isLocalDate,
@@ -30,6 +31,9 @@ const MONTH_PATTERNS = [
 const TIME_SUFFIX = /(t|,? | at )\d{1,2}:\d{2}.*$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})\D{1,2}(\d{1,2})\D{1,2}(\d{1,2})\D?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
+/** A date cell that lost its format holds a day count from 1900. This range is 1982 to 2091. */
+const SERIAL_PATTERN = /^[3-6]\d{4}$/;
+const SERIAL_OF_1970 = 25_569;
 const YEAR_LAST_PATTERN = /^(?:[a-z]+,? )?(\d{1,2})[-./ ]+(\d{1,2})[-./ ]+(\d{4}|\d{2})\.?$/;
 const DAY_OF_MONTH_PATTERN =
   /^(?:on |the |every |day )*(\d{1,2})(?:st|nd|rd|th|\.|[.,]0+)?(?: of (?:the|each|every) month)?$/;
@@ -63,6 +67,7 @@ function parseSpelledDate(text: string): LocalDate | null {
 /** Parses a complete date. `order` applies only to numeric dates that end with the year. */
 export function parseDateText(text: string, order: DateOrder): LocalDate | null {
   const dateText = normalizeDateText(text);
+  if (SERIAL_PATTERN.test(dateText)) return fromDayNumber(Number(dateText) - SERIAL_OF_1970);
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(dateText) ?? COMPACT_PATTERN.exec(dateText);
   if (yearFirstMatch)
     return buildValidDate(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3]);

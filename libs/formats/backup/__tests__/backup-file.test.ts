@@ -24,7 +24,7 @@ test("five empty tables have the documented checksum", async () => {
 test("the checksum is the SHA-256 of the canonical JSON of the data", async () => {
   const { data, checksum } = JSON.parse(
     await buildBackupText({
-      confirmations: [buildConfirmation({ notes: "é\n😀" }), buildConfirmation()],
+      confirmations: Array(120).fill(buildConfirmation({ notes: "é\n😀" })),
     }),
   );
 
@@ -100,7 +100,7 @@ test.each([
   ],
   ["In item number 1, the name is missing or not valid.", { items: [buildItem({ name: "" })] }],
   ["In item number 1, the content is missing or not valid.", { items: [null] }],
-  ["Its list of confirmations is missing or not valid.", { confirmations: undefined }],
+  ["Its list of confirmations is missing or not valid.", { confirmations: null }],
   [
     "In “Music”, the identifier is a duplicate of another record’s.",
     { items: [buildItem(), buildItem()] },
