@@ -1,7 +1,6 @@
-import { toast } from "sonner-native";
-
 import { eraseDatabase } from "@/db/commands/erase";
 
+import { showToast } from "./show-toast";
 import { useCommand } from "./use-command";
 import { useServices } from "./use-services";
 import { useTask } from "./use-task";
@@ -17,7 +16,7 @@ export function useEraseAllData(): () => Promise<boolean> {
       await recoveryStore.deleteFilesExcept([]);
       await screenshotStore.deleteFilesExcept([]);
       files.deleteTemporaryFiles();
-      toast.success("All data erased");
+      showToast("success", "All data erased");
     },
   );
 

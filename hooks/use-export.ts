@@ -1,8 +1,7 @@
-import { toast } from "sonner-native";
-
 import { createCommandContext } from "@/db/commands/command-context";
 import { buildExport, type ExportFormat } from "@/db/exports";
 
+import { showToast } from "./show-toast";
 import { useEnvironment } from "./use-environment";
 import { useProgress } from "./use-progress";
 import { useDatabase, useServices } from "./use-services";
@@ -42,7 +41,7 @@ export function useExport(): Exporter {
         await services.files.shareFile(file);
       } else {
         if (!(await services.files.saveFile(file))) return;
-        toast.success("Saved to the folder you chose");
+        showToast("success", "Saved to the folder you chose");
       }
       if (format === "json") await updateSettings({ lastExportAt: context.now });
     },

@@ -1,9 +1,9 @@
 import { useCallback } from "react";
-import { toast } from "sonner-native";
 
 import { recordFailure } from "@/db/failures";
 import { getErrorCode } from "@/libs/feedback/diagnostics";
 
+import { showToast } from "./show-toast";
 import { useDatabase, useServices } from "./use-services";
 
 /** Returns the function that records only `operation` and the error's code in the diagnostics. */
@@ -32,6 +32,6 @@ export function useReportFailure(): (
   return (operation, error, userMessage) => {
     record(operation, error);
     device.playHaptic("error");
-    toast.error(userMessage);
+    showToast("error", userMessage);
   };
 }

@@ -12,12 +12,14 @@ const HAPTICS: Record<HapticFeedback, () => Promise<void>> = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
+const REGION_SUFFIX = /-([A-Z]{2}|\d{3}|u)(-.*)?$/;
+
 function getLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
     // On iOS, `languageTag` can name another region than the one that decides number formats.
-    languageTag: [locale.languageCode ?? "en", locale.languageScriptCode, locale.regionCode]
+    languageTag: [locale.languageTag.replace(REGION_SUFFIX, ""), locale.regionCode]
       .filter(Boolean)
       .join("-"),
     decimalSeparator: locale.decimalSeparator ?? ".",

@@ -4,6 +4,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { z } from "zod";
 
+import { useConfirmOccurrences } from "@/components/occurrences/use-confirm-occurrences";
 import { AmountField } from "@/components/ui/amount-field";
 import { DateField, TextField } from "@/components/ui/fields";
 import { FormSheet } from "@/components/ui/form-sheet";
@@ -14,7 +15,6 @@ import { SecondaryText } from "@/components/ui/text";
 import { SPACING } from "@/components/ui/tokens";
 import type { OccurrenceDetail } from "@/db/queries/occurrences";
 import { closeScreen } from "@/hooks/navigation";
-import { useConfirmOccurrences } from "@/hooks/use-confirm-occurrences";
 import { useEnvironment } from "@/hooks/use-environment";
 import {
   capitalizeText,

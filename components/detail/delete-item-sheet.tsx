@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { ItemHeading } from "@/components/ui/item-heading";
 import { Notice } from "@/components/ui/notice";
 import { TypedConfirmationSheet } from "@/components/ui/typed-confirmation-sheet";
 import { deleteItem } from "@/db/commands/items";
+import { showToast } from "@/hooks/show-toast";
 import { useCommand } from "@/hooks/use-command";
 import { useEnvironment } from "@/hooks/use-environment";
 
@@ -24,7 +24,7 @@ export function DeleteItemSheet({
   const confirmDeletion = async (): Promise<boolean> => {
     if (!(await runCommand(item.id)).ok) return false;
     router.dismissAll();
-    toast.success(`${item.name} deleted`);
+    showToast("success", `${item.name} deleted`);
     return true;
   };
 

@@ -61,7 +61,10 @@ function useInitialValues({ source, mode }: ItemEditorProps): ItemFormValues {
 function ItemEditor({ source, mode }: ItemEditorProps): ReactElement {
   const environment = useEnvironment();
   const { saveNewItem, saveEdit } = useSaveItem();
-  const [areOptionsVisible, setAreOptionsVisible] = useState(false);
+  // An end date or notice period can become invalid, and its error must not be hidden.
+  const [areOptionsVisible, setAreOptionsVisible] = useState(
+    Boolean(source?.item.endDate ?? source?.item.noticePeriod),
+  );
   const isNewItem = source === null || mode === "duplicate";
 
   const resolver: Resolver<ItemFormValues, unknown, ItemFields> = (values, ...options) =>

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { toast } from "sonner-native";
 
 import { TextButton } from "@/components/ui/button";
 import { RowSpacing } from "@/components/ui/item-row";
 import { Notice } from "@/components/ui/notice";
+import { showToast } from "@/hooks/show-toast";
 import type { DeliveryStatus } from "@/hooks/use-feedback-delivery";
 import { useServices } from "@/hooks/use-services";
 import { useTask } from "@/hooks/use-task";
@@ -22,7 +22,7 @@ function NoMailAccountNotice({ submission }: { submission: FeedbackSubmission })
   const { supportAddress } = mail;
   const copyText = useTask("copy-text", "That couldn’t be copied.", async (text: string) => {
     await device.copyText(text);
-    toast.success("Copied");
+    showToast("success", "Copied");
   });
   return (
     <Notice

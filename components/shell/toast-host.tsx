@@ -1,8 +1,19 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
+import { Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { Toaster } from "sonner-native";
 
 import { createThemedStyles, useThemeName } from "@/components/ui/theme";
 import { CORNERS, SHADOWS, SIZES, SPACING, TYPOGRAPHY } from "@/components/ui/tokens";
+
+/** Keeps toasts above sheets. The default overlay is modal, which traps VoiceOver in the toast. */
+function ToastOverlay({ children }: PropsWithChildren): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
@@ -12,11 +23,10 @@ export function ToastHost(): ReactElement {
     textContainerStyle: styles.textContainer,
     titleStyle: styles.title,
     buttonsStyle: styles.buttons,
-    actionButtonStyle: styles.actionButton,
-    actionButtonTextStyle: styles.actionText,
   };
   return (
     <Toaster
+      ToasterOverlayWrapper={Platform.OS === "ios" ? ToastOverlay : undefined}
       position="top-center"
       theme={useThemeName()}
       visibleToasts={1}
@@ -36,12 +46,4 @@ const useStyles = createThemedStyles((colors) => ({
   textContainer: { minHeight: SIZES.touchTarget, flexDirection: "row", alignItems: "center" },
   title: { ...TYPOGRAPHY.value, flex: 1, fontWeight: "normal", color: colors.text },
   buttons: { marginTop: 0 },
-  actionButton: {
-    minHeight: SIZES.touchTarget,
-    justifyContent: "center",
-    paddingHorizontal: SPACING.sm,
-    borderWidth: 0,
-    backgroundColor: "transparent",
-  },
-  actionText: { ...TYPOGRAPHY.row, fontWeight: "normal", color: colors.accent },
 }));

@@ -1,8 +1,15 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, type PropsWithChildren, type ReactElement } from "react";
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import {
+  FormProvider,
+  useFormState,
+  type FieldError,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 
+import { showToast } from "@/hooks/show-toast";
 import { useServices } from "@/hooks/use-services";
 import type { Dialog } from "@/libs/services/dialogs";
 
@@ -52,9 +59,12 @@ export function FormSheet<Input extends FieldValues, Output>({
       async (values) => {
         isSubmittedRef.current = await onSubmit(values);
       },
-      () => {
+      (errors) => {
         isSubmittedRef.current = false;
         device.playHaptic("error");
+        // A text field takes focus and scrolls into view. A date field can stay off the screen.
+        const [{ ref, message }] = Object.values(errors) as FieldError[];
+        if (message && !ref?.focus) showToast("error", message);
       },
     )();
   };

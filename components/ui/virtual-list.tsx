@@ -1,5 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { Children, useMemo, type PropsWithChildren, type ReactElement } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { CollapsibleRow, useExitingRows } from "./exiting-rows";
 import { SPACING } from "./tokens";
@@ -16,6 +18,12 @@ export interface VirtualListProps extends PropsWithChildren {
 
 function getRowType({ type }: ReactElement): string {
   return typeof type === "function" ? type.name : "other";
+}
+
+/** The keyboard does not resize the window, so the last rows need this space to scroll above it. */
+function KeyboardSpacer(): ReactElement {
+  const height = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height }} />;
 }
 
 /** A list that mounts only the visible ones of its children. Each child is one recycled row. */
@@ -42,6 +50,7 @@ export function VirtualList({
       keyExtractor={(row) => String(row.key)}
       getItemType={getRowType}
       ListHeaderComponent={header}
+      ListFooterComponent={KeyboardSpacer}
       contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingTop, paddingBottom }}
       maintainVisibleContentPosition={{ disabled: true }}
       onScroll={({ nativeEvent }) => onScroll?.(nativeEvent.contentOffset.y)}

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactElement } from "react";
 
+import { useConfirmOccurrences } from "@/components/occurrences/use-confirm-occurrences";
 import { Button, TextButton } from "@/components/ui/button";
 import { Badge } from "@/components/ui/dot";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -11,7 +12,6 @@ import { Option } from "@/components/ui/option";
 import { ListSheet, Sheet } from "@/components/ui/sheet";
 import { loadUpcoming } from "@/db/queries/occurrences";
 import { closeScreen } from "@/hooks/navigation";
-import { useConfirmOccurrences } from "@/hooks/use-confirm-occurrences";
 import { useEnvironment } from "@/hooks/use-environment";
 import { useSnapshot } from "@/hooks/use-queries";
 import { OUTCOME_LABELS } from "@/libs/display/labels";

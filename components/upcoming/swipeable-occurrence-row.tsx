@@ -5,6 +5,7 @@ import Swipeable, {
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { OccurrenceCard } from "@/components/occurrences/occurrence-row";
+import { useConfirmOccurrences } from "@/components/occurrences/use-confirm-occurrences";
 import { Icon } from "@/components/ui/icon";
 import { RowSpacing } from "@/components/ui/item-row";
 import { Row } from "@/components/ui/layout";
@@ -12,7 +13,6 @@ import { Text } from "@/components/ui/text";
 import { createThemedStyles } from "@/components/ui/theme";
 import { CORNERS, SPACING } from "@/components/ui/tokens";
 import { openOccurrence } from "@/hooks/navigation";
-import { useConfirmOccurrences } from "@/hooks/use-confirm-occurrences";
 import { capitalizeText, OUTCOME_LABELS } from "@/libs/display/labels";
 import { buildProjectedConfirmation } from "@/libs/ledger/confirmations";
 import type { Occurrence } from "@/libs/ledger/occurrences";

@@ -32,11 +32,13 @@ function computeTileColor(hex: string): string {
   return `#${Buffer.from(channels).toString("hex").toUpperCase()}`;
 }
 
-function readPackageFile(path: string): string {
-  return readFileSync(require.resolve(`simple-icons/${path}`), "utf8");
+function readSvg(slug: string): string {
+  return readFileSync(require.resolve(`simple-icons/icons/${slug}.svg`), "utf8");
 }
 
-const allMetadata: IconMetadata[] = JSON.parse(readPackageFile("icons.json"));
+const allMetadata: IconMetadata[] = JSON.parse(
+  readFileSync(require.resolve("simple-icons/icons.json"), "utf8"),
+);
 const slugs = new Set(
   CATALOGUE.map(({ icon }) => icon).filter((icon) => !isGenericGlyphName(icon)),
 );
@@ -45,7 +47,7 @@ const glyphs = [...slugs].sort().map((slug) => {
   const metadata = allMetadata.find((candidate) => candidate.slug === slug);
   if (!metadata) throw new Error(`slug ${slug} is not in simple-icons`);
   if (metadata.license) throw new Error(`slug ${slug} has its own licence; use a generic glyph`);
-  const path = / d="([^"]+)"/.exec(readPackageFile(`icons/${slug}.svg`))?.[1];
+  const path = / d="([^"]+)"/.exec(readSvg(slug))?.[1];
   return [slug, { title: metadata.title, color: computeTileColor(metadata.hex), path }];
 });
 

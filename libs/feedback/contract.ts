@@ -3,8 +3,8 @@ import { z } from "zod";
 
 import { cleanText } from "../ledger/text";
 
-export const MIN_MESSAGE_LENGTH = 10;
-export const MAX_MESSAGE_LENGTH = 2000;
+const MIN_MESSAGE_LENGTH = 10;
+const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_SCREENSHOT_COUNT = 3;
 export const MAX_SCREENSHOT_BYTES = 5 * 1024 * 1024;
 export const MAX_FAILURE_COUNT = 10;

@@ -4,7 +4,7 @@ import type { Confirmation, Item, ItemTerms, LedgerData } from "./records";
 
 export type RestoreMode = "merge" | "replace";
 
-export interface TableDiff<Row> {
+interface TableDiff<Row> {
   added: Row[];
   changed: Row[];
   removed: Row[];

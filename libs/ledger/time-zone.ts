@@ -35,8 +35,14 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
  * The zone is explicit because `Date` on Hermes can keep the old offset after a zone change.
  */
 export function toLocalDateTime(instant: Date, timeZone: string): LocalDateTime {
-  const [day, month, year, hour, minute] = getFormatter(timeZone).format(instant).split(/\D+/);
-  return { date: buildDate(Number(year), Number(month), Number(day)), time: `${hour}:${minute}` };
+  const text = getFormatter(timeZone).format(instant);
+  const [day, month, year, formattedHour, minute] = text.split(/\D+/).map(Number);
+  // On iOS, the user's 12-hour setting can override the requested hour cycle.
+  const hour = /[ap]m/i.test(text)
+    ? (formattedHour % 12) + (/pm/i.test(text) ? 12 : 0)
+    : formattedHour;
+  const time = [hour, minute].map((value) => String(value).padStart(2, "0")).join(":");
+  return { date: buildDate(year, month, day), time };
 }
 
 function toMillisecondsWithoutOffset({ date, time }: LocalDateTime): number {

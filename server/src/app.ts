@@ -7,10 +7,10 @@ import Fastify, {
   type FastifyServerOptions,
 } from "fastify";
 
-import { MAX_SCREENSHOT_BYTES, MAX_SCREENSHOT_COUNT } from "../../libs/feedback/contract";
 import type { Database } from "./database";
 import { readSubmission, RequestError } from "./read-submission";
 import { storeSubmission } from "./store-submission";
+import { MAX_SCREENSHOT_BYTES, MAX_SCREENSHOT_COUNT } from "../../libs/feedback/contract";
 
 const MAX_REQUESTS_PER_MINUTE = 20;
 const REQUEST_TIMEOUT_MILLISECONDS = 60_000;

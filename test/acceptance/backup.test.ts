@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { loadSettings } from "@/db/settings";
 
-import { buildBackupText } from "../fixtures/backup";
 import { createTestApp, fillFields, pressButtons, pressElement } from "./app-driver";
+import { buildBackupText } from "../fixtures/backup";
 
 let app;
 let files;

@@ -156,6 +156,15 @@ test("a duplicate starts after the original's past and confirmed dates", async (
   ]);
 });
 
+test("a first due date after the end date is refused in a toast and beside the end date", async () => {
+  await app.launchApp(`/edit-item?itemId=${app.addItem({ endDate: "2027-06-30" })}`);
+
+  await fillFields({ "First due date": "2027-07-01" });
+  await pressButtons("Save");
+
+  expect(screen.getAllByText("The end date can’t be before the first due date.")).toHaveLength(2);
+});
+
 test("converting a trial to paid projects renewals after its end", async () => {
   await app.launchApp(`/item/${app.addItem({ kind: "trial", trialEndDate: "2027-01-15" })}`);
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { WALLOS_CSV } from "../fixtures/spreadsheets";
 import { createTestApp, pressButtons, selectMenuItem } from "./app-driver";
+import { WALLOS_CSV } from "../fixtures/spreadsheets";
 
 let app;
 

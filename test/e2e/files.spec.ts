@@ -1,6 +1,5 @@
 import { expect, test } from "@playwright/test";
 
-import { PERSONAL_CSV } from "../fixtures/spreadsheets";
 import {
   chooseFileContent,
   chooseFiles,
@@ -10,6 +9,7 @@ import {
   openTab,
   pressButtons,
 } from "./preview";
+import { PERSONAL_CSV } from "../fixtures/spreadsheets";
 
 test("an exported backup restores an erased ledger", async ({ page }) => {
   await openPreview(page, { ledger: "household", path: "/settings" });

@@ -86,7 +86,7 @@ export const ITEM_STATES = {
     pressButtons(page, "Duplicate"),
   ),
   "editor-more-options": buildDetailState("Home insurance", "Next cancel-by date", async (page) => {
-    await pressButtons(page, "Edit", "More options");
+    await pressButtons(page, "Edit");
     await scrollDown(page, 2000);
   }),
 
@@ -119,6 +119,7 @@ export const ITEM_STATES = {
     reachState: async (page) => {
       await pressButtons(page, /overdue$/);
       await fillFields(page, { "Actual amount": "91.20" });
+      await page.getByLabel("Actual amount").blur();
     },
   },
   "confirm-not-charged": {

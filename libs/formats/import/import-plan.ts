@@ -13,7 +13,7 @@ import type { ItemSummary } from "../../ledger/item-list";
 import type { Money } from "../../ledger/money";
 import type { Cycle } from "../../ledger/records";
 
-export interface RejectedRow {
+interface RejectedRow {
   rowNumber: number;
   name: string;
   reason: string;

@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { createFeedbackClient } from "../../../libs/feedback/http-client";
 import {
   DIAGNOSTICS,
   JPEG_BYTES,
@@ -10,6 +9,7 @@ import {
   runAdminQuery,
   startTestServer,
 } from "./fixtures";
+import { createFeedbackClient } from "../../../libs/feedback/http-client";
 
 const FIVE_MEGABYTES = 5 * 1024 * 1024;
 

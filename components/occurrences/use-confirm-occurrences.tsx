@@ -1,9 +1,10 @@
 import { toast } from "sonner-native";
 
+import { TextButton } from "@/components/ui/button";
 import { confirmOccurrences, reverseConfirmations } from "@/db/commands/confirmations";
+import { showToast } from "@/hooks/show-toast";
+import { useCommand } from "@/hooks/use-command";
 import type { NewConfirmation } from "@/libs/ledger/confirmations";
-
-import { useCommand } from "./use-command";
 
 const UNDO_TOAST_MILLISECONDS = 6000;
 
@@ -26,9 +27,9 @@ export function useConfirmOccurrences(): (
       toast.dismiss(toastId);
       void reverse({ confirmationIds: result.output, reason: "Undone" });
     };
-    const toastId = toast.success(successMessage, {
+    const toastId = showToast("success", successMessage, {
       duration: UNDO_TOAST_MILLISECONDS,
-      action: { label: "Undo", onClick: undoConfirmations },
+      action: <TextButton label="Undo" onPress={undoConfirmations} />,
     });
     return true;
   };
