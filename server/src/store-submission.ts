@@ -1,11 +1,12 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+
 import type { Database } from "./database";
 import type { Submission } from "./read-submission";
 import { feedback, screenshots } from "./schema";
 
-/** Resolves to the new id after the transaction has committed. */
-export function storeSubmission(database: Database, submission: Submission): Promise<string> {
+function insertSubmission(connection: NodePgDatabase, submission: Submission): Promise<string> {
   const { message, email, diagnostics } = submission;
-  return database.transaction(async (transaction) => {
+  return connection.transaction(async (transaction) => {
     const [{ id }] = await transaction
       .insert(feedback)
       .values({ message, email: email || null, diagnostics })
@@ -17,4 +18,18 @@ export function storeSubmission(database: Database, submission: Submission): Pro
     }
     return id;
   });
+}
+
+/** Resolves to the new id after the transaction has committed. */
+export async function storeSubmission(database: Database, submission: Submission): Promise<string> {
+  // drizzle does not release a pooled client whose BEGIN fails, so outages would exhaust the pool.
+  const client = await database.$client.connect();
+  try {
+    const id = await insertSubmission(drizzle(client), submission);
+    client.release();
+    return id;
+  } catch (error) {
+    client.release(error as Error);
+    throw error;
+  }
 }
