@@ -24,7 +24,11 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
-    { name: "screenshots", testDir: "test/screenshots", use: { deviceScaleFactor: 2 } },
+    {
+      name: "screenshots",
+      testDir: "test/screenshots",
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+    },
   ],
   webServer: {
     command: "npm run dev -- --no-dev --minify",

@@ -79,5 +79,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   todayCircle: { backgroundColor: colors.accentTint },
   selectedCircle: { backgroundColor: colors.accentFill },
-  dots: { height: 10, marginBottom: 6 },
+  dots: { height: 12, marginBottom: 4 },
 }));

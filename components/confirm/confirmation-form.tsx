@@ -28,6 +28,7 @@ import { getChargedAmount } from "@/libs/ledger/occurrences";
 import { OUTCOMES, type Outcome } from "@/libs/ledger/records";
 
 import { OccurrenceHeading } from "./occurrence-heading";
+import { ViewItemButton } from "./view-item-button";
 
 const OUTCOME_CHOICES = OUTCOMES.map((outcome) => ({
   value: outcome,
@@ -130,6 +131,7 @@ export function ConfirmationForm({ occurrence, lastCharge }: OccurrenceDetail): 
           message={`It is due ${describeRelativeDate(dueDate, today, formatter)}. Once confirmed, it leaves Upcoming and gets no reminder.`}
         />
       )}
+      <ViewItemButton itemId={item.id} />
     </FormSheet>
   );
 }

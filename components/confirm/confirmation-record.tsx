@@ -23,6 +23,7 @@ import { getChargedAmount, type Occurrence } from "@/libs/ledger/occurrences";
 import type { Confirmation } from "@/libs/ledger/records";
 
 import { OccurrenceHeading } from "./occurrence-heading";
+import { ViewItemButton } from "./view-item-button";
 
 const reversalSchema = z.object({ reason: notesField.min(1, "Enter a reason.") });
 
@@ -100,6 +101,7 @@ export function ConfirmationRecord({ occurrence, confirmation }: RecordProps): R
         />
         {confirmation.notes !== "" && <ValueRow label="Notes" value={confirmation.notes} />}
       </Group>
+      <ViewItemButton itemId={confirmation.itemId} />
     </Sheet>
   );
 }

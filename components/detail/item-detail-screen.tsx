@@ -86,9 +86,7 @@ function DetailList({ detail }: { detail: ItemDetail }): ReactElement {
       header={header}
       buttons={item.status !== "cancelled" && <DetailButtons item={item} />}
     >
-      {overdue.length > 0 && (
-        <SectionHeader title="Awaiting confirmation" detail="projected amounts" />
-      )}
+      {overdue.length > 0 && <SectionHeader title="Awaiting confirmation" detail="projected" />}
       {overdue.map((occurrence, index) => (
         <UnconfirmedRow
           key={occurrence.dueDate}
@@ -106,7 +104,7 @@ function DetailList({ detail }: { detail: ItemDetail }): ReactElement {
               ? `Next ${nextOccurrences.length} projected`
               : "Next projected"
           }
-          detail={`Next renewal ${describeRelativeDate(nextDueDate, today, formatter)}`}
+          detail={`due ${describeRelativeDate(nextDueDate, today, formatter)}`}
         />
       )}
       {nextOccurrences.map((occurrence, index) => (

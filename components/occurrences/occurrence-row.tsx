@@ -17,6 +17,11 @@ interface OccurrenceCardProps extends Partial<TouchableProps> {
   detail?: { text: string; color?: ColorName };
 }
 
+/** Lets a line break only after a comma that does not precede a year. */
+function keepPhrasesWhole(text: string): string {
+  return text.replace(/([^,]) | (?=\d{4})/g, "$1\u00A0");
+}
+
 export function OccurrenceCard({
   occurrence,
   detail,
@@ -51,7 +56,7 @@ export function OccurrenceCard({
               variant={color ? "secondaryStrong" : "secondary"}
               color={color ?? "secondaryText"}
             >
-              {text}
+              {keepPhrasesWhole(text)}
             </Text>
           </>
         }

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { ScrollView, View, type LayoutRectangle } from "react-native";
 
 import { Option, type ChoiceGroupProps } from "./option";
 import { Text } from "./text";
@@ -15,8 +15,24 @@ export function Chips<Value>({
   isOnSurface,
 }: ChoiceGroupProps<Value> & { isOnSurface?: boolean }): ReactElement {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [chipEnds, setChipEnds] = useState<Record<string, number | undefined>>({});
+
+  // Scrolls a selected chip that ends beyond the first screen into view.
+  const overflowWidth = (chipEnds[String(value)] ?? 0) + SPACING.gutter - viewportWidth;
+  useEffect(() => {
+    if (viewportWidth > 0 && overflowWidth > 0)
+      scrollViewRef.current?.scrollTo({ x: overflowWidth });
+  }, [viewportWidth, overflowWidth]);
+
+  const recordChipEnd = (key: string, { x, width }: LayoutRectangle): void =>
+    setChipEnds((ends) => ({ ...ends, [key]: x + width }));
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -30,6 +46,9 @@ export function Chips<Value>({
               key={String(choice.value)}
               isSelected={isSelected}
               onPress={() => onChange(choice.value)}
+              onLayout={({ nativeEvent }) =>
+                recordChipEnd(String(choice.value), nativeEvent.layout)
+              }
               style={styles.touchTarget}
             >
               <View

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import type { TileFields } from "@/libs/catalogue/tile";
 import type { Money } from "@/libs/ledger/money";
@@ -10,6 +10,10 @@ import { Column, Row } from "./layout";
 import { SecondaryText, Text } from "./text";
 import { createThemedStyles } from "./theme";
 import { CORNERS, SIZES, SPACING } from "./tokens";
+
+// With less room than this, the amount or the caption moves to its own line.
+const MIN_NAME_WIDTH = 56;
+const MIN_SUBTITLE_WIDTH = 88;
 
 interface ItemRowProps {
   item: TileFields;
@@ -23,19 +27,26 @@ interface ItemRowProps {
 /** The card that shows an item in a list. The name truncates, and the amount never does. */
 export function ItemRow({ item, subtitle, amount, caption, leading }: ItemRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Row gap="md" style={styles.card}>
       {leading}
       <ItemTile item={item} />
       <Column fill gap="xxs">
         <Row wrap>
-          <Text variant="row" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="row"
+            numberOfLines={1}
+            style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}
+          >
             {item.name}
           </Text>
           {amount && <Amount money={amount} />}
         </Row>
         <Row wrap gap="xs">
-          <SecondaryText style={styles.subtitle}>{subtitle}</SecondaryText>
+          <SecondaryText style={{ flexGrow: 1, flexBasis: MIN_SUBTITLE_WIDTH * fontScale }}>
+            {subtitle}
+          </SecondaryText>
           {caption}
         </Row>
       </Column>
@@ -56,7 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingEnd: 14,
     backgroundColor: colors.surface,
   },
-  name: { flexGrow: 1, flexBasis: 56 },
-  subtitle: { flexGrow: 1, flexBasis: 88 },
   spacing: { paddingBottom: SPACING.sm },
 }));

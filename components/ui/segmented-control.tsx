@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label">{choice.label}</Text>
+              <Text variant={choices.length > 3 ? "labelSmall" : "label"}>{choice.label}</Text>
             </View>
           </Option>
         );

@@ -87,6 +87,7 @@ export const TYPOGRAPHY = {
   body: { fontFamily: FONTS.regular, fontSize: 16, letterSpacing: -0.1 },
   paragraph: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: FONTS.semibold, fontSize: 13 },
+  labelSmall: { fontFamily: FONTS.semibold, fontSize: 12, letterSpacing: -0.1 },
   secondary: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   secondaryStrong: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONTS.medium, fontSize: 11 },

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentFill,
   },
   figures: { rowGap: SPACING.sm, alignItems: "flex-end" },
-  figure: { minWidth: "47%", maxWidth: "100%" },
+  figure: { minWidth: "45%", maxWidth: "100%" },
   timeline: { marginTop: SPACING.md },
   days: { flexDirection: "row", alignItems: "center" },
   day: { flex: 1, alignItems: "center" },

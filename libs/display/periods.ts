@@ -28,7 +28,9 @@ export function listAxisLabels(buckets: DateRange[], formatter: Formatter): stri
   const maxDayCount = Math.max(...buckets.map(({ from, to }) => countDaysBetween(from, to) + 1));
   return buckets.map(({ from, to }) => {
     if (maxDayCount >= 365) return `’${from.slice(2, 4)}`;
-    if (maxDayCount > 7) return formatter.formatDatePart(from, "monthInitial");
+    // A numbered month, such as `12月`, fits under its bar only without the suffix.
+    if (maxDayCount > 7)
+      return formatter.formatDatePart(from, "monthInitial").replace(/(\d)\D+$/, "$1");
     return [...new Set([from, to])]
       .map((date) => formatter.formatNumber(getDayOfMonth(date)))
       .join("–");

@@ -140,13 +140,34 @@ test("Totals steps to the next year", async () => {
   ]);
 });
 
-test("a tab that was hidden during a write shows the change when it is opened again", async () => {
-  app.addItem({ anchorDate: "2027-01-08" });
-  await app.launchApp("/totals");
-  await openTab("/");
-  await pressButtons(/overdue$/, "Confirm €10.00 charged");
+test("Confirm links to its item", async () => {
+  app.addItem();
+  await app.launchApp();
 
-  await openTab("/totals");
+  await pressButtons(/^Music/, "View item");
 
-  expect(listLabels(/^Confirmed spending/)).toEqual(["Confirmed spending, €10.00, 1 charge"]);
+  expect(screen.getByText("Next 5 projected")).toBeOnTheScreen();
+});
+
+describe("a tab that is hidden during a write", () => {
+  beforeEach(async () => {
+    app.addItem({ anchorDate: "2027-01-08" });
+    await app.launchApp("/totals");
+    await openTab("/");
+    await pressButtons(/overdue$/, "Confirm €10.00 charged");
+  });
+
+  test("is not recomputed", () => {
+    expect(
+      screen.getByLabelText("Confirmed spending, €0.00, 0 charges", {
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows the change when it is opened again", async () => {
+    await openTab("/totals");
+
+    expect(listLabels(/^Confirmed spending/)).toEqual(["Confirmed spending, €10.00, 1 charge"]);
+  });
 });

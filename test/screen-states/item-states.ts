@@ -87,7 +87,7 @@ export const ITEM_STATES = {
   ),
   "editor-more-options": buildDetailState("Home insurance", "Next cancel-by date", async (page) => {
     await pressButtons(page, "Edit");
-    await scrollDown(page, 2000);
+    await page.getByRole("radio", { name: "Direct debit" }).scrollIntoViewIfNeeded();
   }),
 
   "detail-active": buildDetailState("Netflix", "new price"),

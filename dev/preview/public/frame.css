@@ -51,6 +51,9 @@ button {
   overflow: clip;
   background: light-dark(#f2f2f7, #000);
 }
+.phone:has(.sheet) {
+  background: light-dark(#bdbdc1, #000);
+}
 
 .panel {
   z-index: 1;

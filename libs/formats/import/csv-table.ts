@@ -10,6 +10,7 @@ const MAX_ITEM_COUNT = 5000;
 const MAX_ROW_COUNT = MAX_ITEM_COUNT + 1000;
 const MAX_COLUMN_COUNT = 200;
 const HEADER_SEARCH_ROW_COUNT = 50;
+const DELIMITER_SAMPLE_LENGTH = 100_000;
 const MIN_RECOGNIZED_HEADER_COUNT = 2;
 
 /** The comma comes last because it also occurs in unquoted amounts and notes. */
@@ -41,6 +42,7 @@ function parseRows(
 ): { rows: CsvRow[]; malformedRowNumber: number | null } {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
+  let hasSections = false;
   let malformedRowNumber: number | null = null;
   Papa.parse<string[]>(removeSpacesBeforeQuotes(text, delimiter), {
     delimiter,
@@ -50,7 +52,10 @@ function parseRows(
       rowNumber += 1;
       if (errors.length > 0) malformedRowNumber = rowNumber;
       // Duedot's own export has confirmation rows, which are not items.
-      if (data[0].trim().toLowerCase() !== "confirmation" && /\S/.test(data.join(""))) {
+      const firstCell = data[0].trim().toLowerCase();
+      hasSections ||= firstCell === "section";
+      const isConfirmation = hasSections && firstCell === "confirmation";
+      if (!isConfirmation && /\S/.test(data.join(""))) {
         rows.push({ rowNumber, cells: data.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim()) });
       }
       if (errors.length > 0 || rows.length === maxRowCount) parser.abort();
@@ -115,7 +120,11 @@ export async function readCsvTable(file: InputFile): Promise<CsvTable> {
     );
   }
 
-  const { rows, malformedRowNumber } = parseRows(text, detectDelimiter(text), MAX_ROW_COUNT);
+  const { rows, malformedRowNumber } = parseRows(
+    text,
+    detectDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)),
+    MAX_ROW_COUNT,
+  );
   if (malformedRowNumber !== null) {
     throw new FileRejection(
       "A quotation mark is misplaced",

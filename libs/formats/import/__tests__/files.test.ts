@@ -139,3 +139,7 @@ test.each([
 ])("refuses %s", async (_, content, expectedMessage) => {
   await expect(planCsv(content)).rejects.toThrow(expectedMessage);
 });
+
+test("an item named Confirmation is not mistaken for a confirmation row", async () => {
+  expect((await planRows([{ Name: "Confirmation" }])).preview.newRows).toHaveLength(1);
+});
