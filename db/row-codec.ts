@@ -36,8 +36,9 @@ export function prepareRowQuery<Table extends SQLiteTable>(
   const decodeRow = (values: unknown[]): Row => {
     const row: Row = {};
     for (let index = 0; index < values.length; index += 1) row[columnNames[index]] = values[index];
-    for (const column of encodedColumns)
+    for (const column of encodedColumns) {
       row[column.name] = column.mapFromDriverValue(row[column.name]);
+    }
     return row;
   };
   return { all: (parameters) => statement.values(parameters).map(decodeRow) };
@@ -48,8 +49,9 @@ export function createRowEncoder(table: SQLiteTable): (row: Row) => Row {
   const encodedColumns = listEncodedColumns(table);
   return (row) => {
     const values = { ...row };
-    for (const column of encodedColumns)
+    for (const column of encodedColumns) {
       values[column.name] = column.mapToDriverValue(row[column.name]);
+    }
     return values;
   };
 }

@@ -38,8 +38,9 @@ export function useFeedbackDelivery(clearDraft: () => Promise<void>): FeedbackDe
     "send-feedback",
     "Your feedback couldn’t be sent. Your draft is kept.",
     async (submission: FeedbackSubmission) => {
-      if (feedbackClient === null)
+      if (feedbackClient === null) {
         throw new Error("feedbackClient is null: the build has no endpoint");
+      }
       setStatus("sending");
       const result = await feedbackClient.sendFeedback(submission);
       if (result === "sent") await clearDraft();
@@ -53,8 +54,9 @@ export function useFeedbackDelivery(clearDraft: () => Promise<void>): FeedbackDe
     "compose-mail",
     "The e-mail app couldn’t be opened. Your draft is kept.",
     async (submission: FeedbackSubmission) => {
-      if (!(await mail.composeMail(buildFeedbackMail(submission, mail.supportAddress))))
+      if (!(await mail.composeMail(buildFeedbackMail(submission, mail.supportAddress)))) {
         setStatus("no-mail-account");
+      }
     },
   );
 

@@ -30,8 +30,9 @@ export function useFeedbackDraft(): FeedbackDraftEditor {
       saveFeedbackDraft(database, latestDraftRef.current);
       if (changes.screenshotNames) await screenshotStore.deleteFilesExcept(changes.screenshotNames);
     } catch (error) {
-      if (!hasReportedFailureRef.current)
+      if (!hasReportedFailureRef.current) {
         reportFailure("save-draft", error, "Your draft couldn’t be saved for later.");
+      }
       hasReportedFailureRef.current = true;
     }
   };

@@ -35,8 +35,9 @@ export function CalendarScreen(): ReactElement {
 
   const stepMonth = (monthCount: number): void => {
     const nextRange = getMonthRange(addMonths(monthRange.from, monthCount));
-    if (isLocalDate(nextRange.from))
+    if (isLocalDate(nextRange.from)) {
       setChosenDate(isDateInRange(today, nextRange) ? null : nextRange.from);
+    }
   };
 
   const header = (

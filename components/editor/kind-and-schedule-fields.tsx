@@ -38,12 +38,13 @@ function CycleControl(): ReactElement {
     null;
   const selectCycle = (selectedCycle: Cycle | null): void => {
     if (selectedCycle === null) setValues({ isCustomCycle: true });
-    else
+    else {
       setValues({
         isCustomCycle: false,
         cycleUnit: selectedCycle.cycleUnit,
         cycleCount: String(selectedCycle.cycleCount),
       });
+    }
   };
   return (
     <View style={styles.cycleControl}>

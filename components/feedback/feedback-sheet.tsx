@@ -46,10 +46,11 @@ export function FeedbackSheet(): ReactElement {
     await updateDraft(EMPTY_FEEDBACK_DRAFT);
   };
   const { status, sendFeedback, composeMail } = useFeedbackDelivery(clearDraft);
-  if (status === "sent")
+  if (status === "sent") {
     return (
       <DoneSheet sheetTitle="Feedback" title="Thank you" message="Your feedback has reached us." />
     );
+  }
 
   const submission = {
     ...text,

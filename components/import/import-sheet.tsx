@@ -24,7 +24,7 @@ export function ImportSheet(): ReactElement {
   const [page, setPage] = useState<"plan" | "columns" | "confirmation">("plan");
 
   if (stepLabel) return <WorkingSheet sheetTitle={SHEET_TITLE} stepLabel={stepLabel} />;
-  if (rejection)
+  if (rejection) {
     return (
       <RejectionSheet
         sheetTitle={SHEET_TITLE}
@@ -32,6 +32,7 @@ export function ImportSheet(): ReactElement {
         retryAction={{ label: "Choose another file", onPress: loadFile }}
       />
     );
+  }
   if (importedCount !== null) {
     return (
       <DoneSheet

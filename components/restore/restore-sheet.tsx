@@ -52,7 +52,7 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
   const { sheetTitle, title, message, loadLabel, retryLabel } = SOURCE_TEXTS[source];
 
   if (stepLabel) return <WorkingSheet sheetTitle={sheetTitle} stepLabel={stepLabel} />;
-  if (rejection)
+  if (rejection) {
     return (
       <RejectionSheet
         sheetTitle={sheetTitle}
@@ -60,7 +60,8 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
         retryAction={{ label: retryLabel, onPress: loadFile }}
       />
     );
-  if (!preview)
+  }
+  if (!preview) {
     return (
       <MessageSheet
         sheetTitle={sheetTitle}
@@ -70,9 +71,10 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
         primaryButton={{ label: loadLabel, onPress: loadFile }}
       />
     );
+  }
 
   const countsText = describeCounts(preview.plan, formatter);
-  if (isDone)
+  if (isDone) {
     return (
       <DoneSheet
         sheetTitle={sheetTitle}
@@ -80,6 +82,7 @@ export function RestoreSheet({ source }: { source: RestoreSource }): ReactElemen
         message={`${countsText}. You can undo this in Settings.`}
       />
     );
+  }
 
   if (isConfirming) {
     const isReplace = preview.mode === "replace";

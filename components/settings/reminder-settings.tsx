@@ -26,12 +26,14 @@ function useStatusText(permission: PermissionStatus | undefined): string | null 
   const { remindersMaster, reminderTime } = useSettings();
   const result = useSchedulingResult();
 
-  if (permission === "denied")
+  if (permission === "denied") {
     return "To get reminders, allow notifications for Duedot in your phone’s settings.";
+  }
   if (!remindersMaster) return "Reminders are off. Turn them on here, then for each item.";
   if (result === "failed") return null;
-  if (result.pendingCount === 0)
+  if (result.pendingCount === 0) {
     return "No reminder is scheduled. Turn on “Remind me” for an item.";
+  }
   const coverageText = result.completeThrough
     ? `Reminders are scheduled through ${formatter.formatDate(result.completeThrough)}`
     : "All reminders are scheduled";
@@ -52,8 +54,9 @@ export function ReminderSettings(): ReactElement {
     "request-permission",
     "Reminders couldn’t be turned on.",
     async (isRequested: boolean) => {
-      if (!isRequested || (await requestPermission()))
+      if (!isRequested || (await requestPermission())) {
         await updateSettings({ remindersMaster: isRequested });
+      }
     },
   );
   // The system settings have no notification switch for an app that has not asked yet.

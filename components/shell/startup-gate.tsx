@@ -32,8 +32,9 @@ export function StartupGate({ children }: PropsWithChildren): ReactElement | nul
   }, [isSettled]);
 
   if (!isSettled) return null;
-  if (state.status === "ready")
+  if (state.status === "ready") {
     return <DatabaseContext value={state.database}>{children}</DatabaseContext>;
+  }
   return (
     <SafeAreaProvider>
       {state.status === "newer-version" ? (

@@ -22,8 +22,9 @@ export function Chips<Value>({
   // Scrolls a selected chip that ends beyond the first screen into view.
   const overflowWidth = (chipEnds[String(value)] ?? 0) + SPACING.gutter - viewportWidth;
   useEffect(() => {
-    if (viewportWidth > 0 && overflowWidth > 0)
+    if (viewportWidth > 0 && overflowWidth > 0) {
       scrollViewRef.current?.scrollTo({ x: overflowWidth });
+    }
   }, [viewportWidth, overflowWidth]);
 
   const recordChipEnd = (key: string, { x, width }: LayoutRectangle): void =>

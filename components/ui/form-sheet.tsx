@@ -48,8 +48,9 @@ export function FormSheet<Input extends FieldValues, Output>({
   const isSubmittedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isSubmittedRef.current || (await dialogs.showDialog(DISCARD_DIALOG)))
+    if (isSubmittedRef.current || (await dialogs.showDialog(DISCARD_DIALOG))) {
       navigation.dispatch(data.action);
+    }
   });
 
   const submitOnce = async (): Promise<void> => {

@@ -43,8 +43,9 @@ function TileGlyph({ tile, size }: { tile: Tile; size: number }): ReactElement {
       </Svg>
     );
   }
-  if (tile.type === "generic")
+  if (tile.type === "generic") {
     return <Icon name={tile.glyphName} size={size * 1.1} color="onFill" />;
+  }
   if (tile.letter === "") return <Icon name="shape" size={size} color="onFill" />;
   return (
     <Text

@@ -56,8 +56,9 @@ export function SwipeableOccurrenceRow({ occurrence }: { occurrence: Occurrence 
     if (isConfirmedRef.current) return;
     isConfirmedRef.current = true;
     const message = `${occurrence.item.name} confirmed as ${OUTCOME_LABELS[outcome]}`;
-    if (await confirmOccurrences([buildProjectedConfirmation(occurrence, outcome)], message))
+    if (await confirmOccurrences([buildProjectedConfirmation(occurrence, outcome)], message)) {
       return;
+    }
     isConfirmedRef.current = false;
     swipeableRef.current?.close();
   };

@@ -113,3 +113,11 @@ test.each([
 ])("the schema refuses %j", async (overrides) => {
   expect(await getSqliteErrorCode(() => ledger.addItem(overrides))).toBe("SQLITE_CONSTRAINT_CHECK");
 });
+
+test("the last charge skips a renewal that was not charged", () => {
+  ledger.confirmDate(itemId, "2027-02-15", { outcome: "not_charged" });
+
+  expect(findOccurrenceDetail(ledger.database, itemId, "2027-03-15").lastCharge.dueDate).toBe(
+    "2027-01-15",
+  );
+});

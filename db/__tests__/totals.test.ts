@@ -24,8 +24,9 @@ test("an overdue renewal counts as projected, beside the confirmed ones", () => 
     cycleUnit: "week",
     anchorDate: "2019-06-07",
   });
-  for (const dueDate of ["2019-06-07", "2019-06-14", "2019-06-21"])
+  for (const dueDate of ["2019-06-07", "2019-06-14", "2019-06-21"]) {
     ledger.confirmDate(itemId, dueDate);
+  }
 
   expect(ledger.loadTotals("2019-06-01", "2019-06-30")).toMatchObject([
     {
@@ -117,6 +118,34 @@ describe("a charge after the cancellation date", () => {
 
     expect(loadJanuary()).toEqual([]);
   });
+});
+
+test("a renewal due today is not counted as overdue", () => {
+  ledger.addItem({ anchorDate: "2027-01-09" });
+
+  expect(loadJanuary()).toMatchObject([{ projectedCount: 1, overdueCount: 0 }]);
+});
+
+test("a chart puts a renewal in the week of its due date and a charge in that of its actual date", () => {
+  ledger.addItem({ anchorDate: "2027-01-14" });
+  ledger.confirmDate(ledger.addItem(), "2027-01-15", { actualDate: "2027-01-22" });
+
+  expect(loadJanuary()[0].bars).toMatchObject([
+    ZERO_FIGURES,
+    { projectedMinor: 1000 },
+    ZERO_FIGURES,
+    { confirmedMinor: 1000 },
+    ZERO_FIGURES,
+  ]);
+});
+
+test("a breakdown treats labels that differ only in letter case as one", () => {
+  for (const category of ["Home", "home"]) ledger.addItem({ category });
+  const range = { from: "2027-01-01", to: "2027-01-31" };
+
+  expect(
+    loadBreakdown(ledger.database, { currency: "EUR", range, dimension: "category" }).rows,
+  ).toMatchObject([{ projectedCount: 2 }]);
 });
 
 function sumParts(parts) {

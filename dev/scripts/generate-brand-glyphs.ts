@@ -27,8 +27,9 @@ function computeLuminance(channels: number[]): number {
 function computeTileColor(hex: string): string {
   let channels = [...Buffer.from(hex, "hex")];
   if (computeLuminance(channels) < MIN_LUMINANCE) return NEAR_BLACK_TILE_COLOR;
-  while (computeLuminance(channels) > MAX_LUMINANCE)
+  while (computeLuminance(channels) > MAX_LUMINANCE) {
     channels = channels.map((channel) => channel * 0.98);
+  }
   return `#${Buffer.from(channels).toString("hex").toUpperCase()}`;
 }
 

@@ -31,8 +31,9 @@ export const GLYPH_CHOICES: readonly { icon: string; title: string }[] = [
 ];
 
 function buildTile(name: string, icon: string): Tile {
-  if (isGenericGlyphName(icon))
+  if (isGenericGlyphName(icon)) {
     return { type: "generic", glyphName: icon, color: GENERIC_GLYPHS[icon].color };
+  }
   const brandGlyph = brandGlyphsBySlug.get(icon);
   if (brandGlyph) return { type: "brand", path: brandGlyph.path, color: brandGlyph.color };
 

@@ -71,8 +71,9 @@ export function describeNoticePeriod({ unit, count }: NoticePeriod, formatter: F
 
 /** An active item with no renewal left reads as ended. */
 export function describeStatus({ item, nextDueDate }: ItemSummary, formatter: Formatter): string {
-  if (item.cancelledFrom !== null)
+  if (item.cancelledFrom !== null) {
     return `Cancelled from ${formatter.formatDate(item.cancelledFrom)}`;
+  }
   if (item.pausedFrom !== null) return `Paused from ${formatter.formatDate(item.pausedFrom)}`;
   return nextDueDate === null ? "Ended" : "Active";
 }

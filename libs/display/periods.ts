@@ -16,8 +16,9 @@ function isSameRange(first: DateRange, second: DateRange): boolean {
 export function describeRange(range: DateRange, formatter: Formatter): string {
   const { from, to } = range;
   if (isSameRange(range, getYearRange(from))) return String(getYear(from));
-  if (isSameRange(range, getMonthRange(from)))
+  if (isSameRange(range, getMonthRange(from))) {
     return formatter.formatDatePart(from, "monthAndYear");
+  }
   return from === to
     ? formatter.formatDate(from)
     : `${formatter.formatDate(from)} – ${formatter.formatDate(to)}`;
@@ -29,8 +30,9 @@ export function listAxisLabels(buckets: DateRange[], formatter: Formatter): stri
   return buckets.map(({ from, to }) => {
     if (maxDayCount >= 365) return `’${from.slice(2, 4)}`;
     // A numbered month, such as `12月`, fits under its bar only without the suffix.
-    if (maxDayCount > 7)
+    if (maxDayCount > 7) {
       return formatter.formatDatePart(from, "monthInitial").replace(/(\d)\D+$/, "$1");
+    }
     return [...new Set([from, to])]
       .map((date) => formatter.formatNumber(getDayOfMonth(date)))
       .join("–");

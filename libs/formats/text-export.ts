@@ -16,8 +16,9 @@ function writeItem(summary: ItemSummary, formatter: Formatter): string {
       describeStatus(summary, formatter),
     ]),
   ];
-  if (nextDueDate)
+  if (nextDueDate) {
     lines.push(`Next projected renewal: ${formatter.formatDate(nextDueDate, "withYear")}`);
+  }
   lines.push(...listItemDetails(item, formatter).map(({ label, value }) => `${label}: ${value}`));
   if (item.notes) lines.push(...`Notes: ${item.notes}`.split("\n"));
   return [item.name, ...lines].join("\n  ");

@@ -1,10 +1,10 @@
 import { diffItemFields, getItemFields, type ItemFields } from "./item-fields";
 import { addDays, getEarlierDate, getLaterDate, getPastRange, type LocalDate } from "./local-date";
-import { isSameMoney } from "./money";
+import { isSameMoney, type Money } from "./money";
 import type { TrackedItem } from "./occurrences";
 import { buildPriceSegment, findSegmentInForce, getPriceInForce } from "./prices";
 import { listProjectedDates } from "./projection";
-import type { Item } from "./records";
+import type { Item, PriceSegment } from "./records";
 import { isSameCycle } from "./schedule";
 import {
   buildHistoryEvent,
@@ -82,6 +82,21 @@ function getScheduleChanges(
   };
 }
 
+/** A correction changes the item's own price, unless a segment has already superseded that. */
+function getPriceChanges(
+  context: WriteContext,
+  target: TrackedItem,
+  { fields, scope }: ItemEdit,
+  cutoverDate: LocalDate,
+): { itemPrice?: Money; segments?: PriceSegment[] } {
+  const price = { amountMinor: fields.amountMinor, currency: fields.currency };
+  if (isSameMoney(getPriceInForce(target, context.today), price)) return {};
+  const effectiveFrom =
+    scope === "from-today" ? cutoverDate : findSegmentInForce(target, context.today)?.effectiveFrom;
+  if (effectiveFrom === undefined) return { itemPrice: price };
+  return { segments: [buildPriceSegment(context, target, price, effectiveFrom)] };
+}
+
 export function planItemEdit(
   context: WriteContext,
   target: TrackedItem,
@@ -93,25 +108,17 @@ export function planItemEdit(
 
   const cutoverDate = getCutoverDate(target, context.today);
   const { amountMinor, currency, ...otherFields } = edit.fields;
-  const itemChanges: Partial<Item> = {
+  const price = getPriceChanges(context, target, edit, cutoverDate);
+  const itemChanges = {
     ...otherFields,
     ...getScheduleChanges(target, edit, cutoverDate),
+    ...price.itemPrice,
   };
-  const priceSegments = [];
-
-  if (!isSameMoney(previousFields, edit.fields)) {
-    const effectiveFrom =
-      edit.scope === "from-today"
-        ? cutoverDate
-        : findSegmentInForce(target, context.today)?.effectiveFrom;
-    if (effectiveFrom === undefined) Object.assign(itemChanges, { amountMinor, currency });
-    else priceSegments.push(buildPriceSegment(context, target, edit.fields, effectiveFrom));
-  }
   if (edit.scope === "from-today") payload.after.effectiveFrom = cutoverDate;
 
   return {
     items: [buildUpdatedItem(context, target.item, itemChanges)],
-    priceSegments,
+    priceSegments: price.segments,
     historyEvents: [buildHistoryEvent(context, target.item.id, "edited", payload)],
   };
 }

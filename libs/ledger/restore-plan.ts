@@ -101,14 +101,16 @@ export function planRestore(
     unmatchedTerms.delete(item.id);
     if (!previousTerms) plan.addedItems.push(terms);
     else if (!affectedItemIds.has(item.id)) plan.unchangedItems.push(terms);
-    else
+    else {
       plan.updatedItems.push({
         terms,
         previousTerms,
         confirmationCounts: countConfirmations(item.id),
       });
-    for (const confirmation of duplicatesByItemId.get(item.id) ?? [])
+    }
+    for (const confirmation of duplicatesByItemId.get(item.id) ?? []) {
       plan.duplicates.push({ item, confirmation });
+    }
   }
   return { ...plan, removedItems: [...unmatchedTerms.values()] };
 }

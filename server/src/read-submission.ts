@@ -64,7 +64,8 @@ export async function readSubmission(request: FastifyRequest): Promise<Submissio
   }
 
   const { data, error } = fieldsSchema.safeParse(Object.fromEntries(fields));
-  if (!data)
+  if (!data) {
     throw new RequestError(400, `${error.issues[0].path.join(".")}: ${error.issues[0].message}`);
+  }
   return { ...data, screenshots: await Promise.all(contents.map(toScreenshot)) };
 }

@@ -16,8 +16,9 @@ export function createFakeScheduler(overrides = {}) {
     pending: [],
 
     async schedule(id, fireAt, title, body) {
-      if (scheduler.failsToSchedule)
+      if (scheduler.failsToSchedule) {
         throw Object.assign(new Error(`cannot schedule ${title}`), { code: "ERR_SCHEDULE" });
+      }
       scheduler.pending = [
         ...scheduler.pending,
         { id, fireAt: fireAt.toISOString(), title, body },

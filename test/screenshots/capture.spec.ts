@@ -40,6 +40,7 @@ function defineCaptures(variantName, stateNames, contextOptions) {
   }
 }
 
-for (const colorScheme of ["light", "dark"])
+for (const colorScheme of ["light", "dark"]) {
   defineCaptures(colorScheme, Object.keys(SCREEN_STATES), { colorScheme });
+}
 for (const locale of ["de-DE", "ja-JP"]) defineCaptures(locale, LOCALIZED_STATE_NAMES, { locale });

@@ -44,8 +44,9 @@ export async function openFileStore(directoryName: string): Promise<FileStore> {
   const keyPrefix = `${directoryName}/`;
   const urlsByName = new Map<string, string>();
   for (const [key, blob] of await entries<string, Blob>()) {
-    if (key.startsWith(keyPrefix))
+    if (key.startsWith(keyPrefix)) {
       urlsByName.set(key.slice(keyPrefix.length), URL.createObjectURL(blob));
+    }
   }
   const getUri = (name: string): string => urlsByName.get(name) ?? "blob:missing";
 

@@ -41,8 +41,9 @@ function findRepeatedIndex<Row>(rows: Row[], getKey: (row: Row) => string | null
 function isStatusConsistent(item: Item, pauseSpans: PauseSpan[]): boolean {
   const { status } = deriveStatus(item.cancelledFrom, pauseSpans);
   if (item.status !== status) return false;
-  if (status === "paused")
+  if (status === "paused") {
     return pauseSpans.some(({ from, to }) => to === null && from === item.pausedFrom);
+  }
   return status === "cancelled" || item.pausedFrom === null;
 }
 

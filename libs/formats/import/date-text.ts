@@ -69,8 +69,9 @@ export function parseDateText(text: string, order: DateOrder): LocalDate | null 
   const dateText = normalizeDateText(text);
   if (SERIAL_PATTERN.test(dateText)) return fromDayNumber(Number(dateText) - SERIAL_OF_1970);
   const yearFirstMatch = YEAR_FIRST_PATTERN.exec(dateText) ?? COMPACT_PATTERN.exec(dateText);
-  if (yearFirstMatch)
+  if (yearFirstMatch) {
     return buildValidDate(yearFirstMatch[1], yearFirstMatch[2], yearFirstMatch[3]);
+  }
 
   const yearLastMatch = YEAR_LAST_PATTERN.exec(dateText);
   if (!yearLastMatch) return parseSpelledDate(dateText);

@@ -46,8 +46,9 @@ function readText(
   const text = unescapeFormula(
     cleanText(isOwnRow(values) ? values[field] : decode(values[field], { scope: "strict" })),
   );
-  if ([...text].length > maxLength)
+  if ([...text].length > maxLength) {
     throw new RowRejection(`More than ${maxLength} characters in the ${label}`);
+  }
   return text;
 }
 

@@ -34,8 +34,9 @@ function resolveDecimalMark(
 ): DecimalMark | null {
   if (!isDecimalMarkAmbiguous(numberText)) return detectDecimalMark(numberText);
   // In a currency without decimals, `1,500` can only be grouped.
-  if (context.decimalMark !== null || getCurrency(currency).digits === 0)
+  if (context.decimalMark !== null || getCurrency(currency).digits === 0) {
     return context.decimalMark;
+  }
   throw new UnansweredQuestion({ topic: "decimal-mark", text: numberText });
 }
 
@@ -60,7 +61,8 @@ export function readRowPrice(
     currency,
     resolveDecimalMark(numberText, currency, context),
   );
-  if (!result.ok)
+  if (!result.ok) {
     throw new RowRejection(`The amount “${values.amount}” ${AMOUNT_PROBLEMS[result.error]}`);
+  }
   return { amountMinor: result.amountMinor, currency };
 }

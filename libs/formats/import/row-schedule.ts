@@ -16,8 +16,9 @@ export function readRowDate(
 ): LocalDate | null {
   if (NO_DATE_PATTERN.test(values[field])) return null;
   const date = parseDateText(values[field], context.dateOrders[field]);
-  if (date === null)
+  if (date === null) {
     throw new RowRejection(`“${values[field]}” is not a valid date with a day, month and year`);
+  }
   return date;
 }
 
@@ -33,8 +34,9 @@ function readRowCycle(values: RowValues, { answers }: RowContext): Cycle {
   const text = values.cycle.toLowerCase();
   const answeredCycle = answers.cycles?.get(text);
   if (answeredCycle === undefined) throw new UnansweredQuestion({ topic: "cycle", text });
-  if (answeredCycle === null)
+  if (answeredCycle === null) {
     throw new RowRejection(text ? `“${values.cycle}” is not a cycle` : "No cycle");
+  }
   return answeredCycle;
 }
 

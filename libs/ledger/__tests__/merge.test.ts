@@ -1,4 +1,10 @@
-import { buildConfirmation, buildItem, buildLedgerData, buildSpan } from "@/test/fixtures/records";
+import {
+  buildConfirmation,
+  buildHistoryEvent,
+  buildItem,
+  buildLedgerData,
+  buildSpan,
+} from "@/test/fixtures/records";
 
 import { mergeLedgers } from "../merge";
 
@@ -73,6 +79,23 @@ describe.each(["first", "second"])("with the %s ledger as the local one", (local
     expect(
       findById(mergeSpans([{ id: "open" }], [{ to: "2027-03-01" }]).pauseSpans, "open").to,
     ).toBe("2027-03-01");
+  });
+
+  test("the earliest of several resumes closes the other phone's pause", () => {
+    const { pauseSpans } = mergeSpans(
+      [{ id: "open" }],
+      [{ id: "later", to: "2027-05-01" }, { to: "2027-03-01" }],
+    );
+
+    expect(findById(pauseSpans, "open").to).toBe("2027-03-01");
+  });
+
+  test("of two reversal events with one id, the earlier stays", () => {
+    const [first, second] = [LATER, LATEST].map((at) => ({
+      historyEvents: [buildHistoryEvent({ type: "reversed", at })],
+    }));
+
+    expect(mergeSides(first, second).historyEvents).toMatchObject([{ at: LATER }]);
   });
 
   test("a resume leaves the other phone's later pause open", () => {

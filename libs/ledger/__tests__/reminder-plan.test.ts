@@ -83,3 +83,11 @@ test("marks no reminder when the item ends with its last one", () => {
 test("is complete through the day before the first omitted reminder", () => {
   expect(planItem().completeThrough).toBe("2027-04-12");
 });
+
+test("is complete only through the day before the 65th reminder", () => {
+  const items = Array.from({ length: 40 }, () => buildTrackedItem({ reminderEnabled: true }));
+
+  expect(planReminders(items, { date: "2027-01-09", time: "12:00" }, "09:00").completeThrough).toBe(
+    "2027-02-12",
+  );
+});

@@ -52,8 +52,9 @@ export async function startTestServer(testContext, options = {}) {
     })) {
       body.append(name, value);
     }
-    for (const bytes of files)
+    for (const bytes of files) {
       body.append("screenshots", new Blob([bytes], { type: "image/png" }), "screenshot.png");
+    }
     const response = await fetch(url, { method: "POST", body, headers });
     return { status: response.status, ...(await response.json()) };
   }
