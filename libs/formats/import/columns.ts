@@ -5,15 +5,16 @@ import { foldText } from "../../ledger/text";
 const HEADER_SYNONYMS = {
   name: "name, subscription name, service name, item name, bill name, service, subscription, subscriptions, item, bill, bills, title, payee, vendor, provider, merchant, company, product, app, expense, what, description, bezeichnung, nom, nombre",
   amount:
-    "amount, price, cost, costs, amount due, billing amount, payment amount, renewal price, fee, charge, payment, value, how much, monthly cost, monthly price, monthly amount, cost per month, annual cost, yearly cost, betrag, preis, kosten, montant, prix, importe, precio",
+    "amount, price, cost, costs, amount due, billing amount, payment amount, renewal price, subscription cost, subscription price, fee, charge, payment, value, how much, monthly cost, monthly price, monthly amount, monthly fee, cost per month, price per month, amount per month, annual cost, annual price, yearly cost, yearly price, cost per year, price per year, betrag, preis, kosten, montant, prix, importe, precio",
   currency: "currency, currency code, ccy, cur, curr, wahrung, devise, moneda",
   cycle:
-    "payment cycle, billing cycle, cycle, cycle unit, schedule, frequency, billing frequency, payment frequency, billing period, renewal period, billing interval, recurrence, repeats, repeat, how often, period, interval, billing, billed, every, term, intervall, turnus, frequence, frecuencia",
+    "payment cycle, billing cycle, cycle, cycle unit, interval unit, schedule, frequency, billing frequency, payment frequency, billing period, renewal period, billing interval, recurrence, repeats, repeat, how often, period, unit, interval, billing, billed, every, term, intervall, turnus, frequence, frecuencia",
   dueDate:
-    "next projected date, next due date, next due, next payment, next payment date, next renewal, next renewal date, next billing date, next billing, next bill date, next bill, next charge, next charge date, next date, renewal date, due date, due on, due, renews on, renews, billing date, payment date, due day, billing day, payment day, day of month, day of the month, date, day, renewal, fallig, fallig am, datum, echeance, fecha",
+    "next projected date, next due date, next due, next payment, next payment date, next payment due, next renewal, next renewal date, next billing date, next billing, next bill date, next bill, next charge, next charge date, next date, renewal date, due date, due on, due, renews on, renews, billing date, payment date, due day, billing day, payment day, day of month, day of the month, date, day, renewal, fallig, fallig am, datum, echeance, fecha",
   startDate:
     "first due date, start date, first payment, first payment date, first bill date, first billing date, start, started, since",
-  cycleCount: "cycle count, schedule interval",
+  cycleCount:
+    "cycle count, schedule interval, interval count, billing interval, interval, every, frequency",
   status: "status, state, active",
   kind: "kind, type",
   category: "category, group, kategorie, categorie, categoria",

@@ -64,7 +64,7 @@ export function parseCycleText(text: string, countText: string): Cycle | "unknow
   const cycleWord = CYCLE_WORDS.find(({ pattern }) => pattern.test(unitText));
   if (!cycleWord || counts.length > 1) return "unknown";
 
-  const unitCount = cycleWord.count * (counts.at(0) ?? Number(countText.replace(",", ".") || 1));
+  const unitCount = cycleWord.count * (counts.at(0) ?? (parseFloat(countText) || 1));
   const cycle: Cycle =
     cycleWord.unit === "day"
       ? { cycleUnit: "week", cycleCount: unitCount / 7 }

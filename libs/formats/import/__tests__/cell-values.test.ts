@@ -60,6 +60,13 @@ test.each([
   expect(await readFields({ Cycle })).toMatchObject({ cycleCount, cycleUnit });
 });
 
+test("multiplies a cycle by a separate interval column", async () => {
+  expect(await readFields({ Every: "3", Cycle: "months" })).toMatchObject({
+    cycleCount: 3,
+    cycleUnit: "month",
+  });
+});
+
 test("reads a cycle that follows the amount", async () => {
   expect(await readFields({ Amount: "€99/year", Cycle: "" })).toMatchObject({
     amountMinor: 9900,
