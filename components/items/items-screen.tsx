@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 
 import { TextButton } from "@/components/ui/button";
 import { Chips } from "@/components/ui/chips";
@@ -45,15 +45,16 @@ export function ItemsScreen(): ReactElement {
   const summaries = useItemSummaries();
   const [filter, setFilter] = useState<ItemFilter>("all");
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query).trim();
+  // Not deferred: FlashList updates its layouts during render, and throws if React interrupts that.
+  const trimmedQuery = query.trim();
 
   const searchItems = useMemo(
     () => createItemSearch(sortItems(summaries, itemSortOrder)),
     [summaries, itemSortOrder],
   );
   const matches = useMemo(
-    () => filterItems(searchItems(deferredQuery), filter, today),
-    [searchItems, deferredQuery, filter, today],
+    () => filterItems(searchItems(trimmedQuery), filter, today),
+    [searchItems, trimmedQuery, filter, today],
   );
   if (summaries.length === 0) return <NoItemsScreen screenTitle="Items" />;
 
@@ -91,11 +92,11 @@ export function ItemsScreen(): ReactElement {
       ))}
       {matches.length === 0 && (
         <EmptyState
-          icon={deferredQuery ? "magnify" : "filter-variant"}
-          title={deferredQuery ? "No results" : `No ${itemsLabel}`}
+          icon={trimmedQuery ? "magnify" : "filter-variant"}
+          title={trimmedQuery ? "No results" : `No ${itemsLabel}`}
           message={
-            deferredQuery
-              ? `No ${itemsLabel} match “${deferredQuery}”.`
+            trimmedQuery
+              ? `No ${itemsLabel} match “${trimmedQuery}”.`
               : "Your other items are under the other filters."
           }
         >

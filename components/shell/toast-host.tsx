@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import { Toaster } from "sonner-native";
 
@@ -17,6 +18,7 @@ function ToastOverlay({ children }: PropsWithChildren): ReactElement {
 
 export function ToastHost(): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const toastOptions = {
     style: styles.toast,
     toastContentStyle: styles.content,
@@ -28,6 +30,7 @@ export function ToastHost(): ReactElement {
     <Toaster
       ToasterOverlayWrapper={Platform.OS === "ios" ? ToastOverlay : undefined}
       position="top-center"
+      offset={insets.top + SPACING.xs}
       theme={useThemeName()}
       visibleToasts={1}
       toastOptions={toastOptions}

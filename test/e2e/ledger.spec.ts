@@ -88,6 +88,17 @@ test("a swipe on the Calendar shows the next month", async ({ page }) => {
   await expect(page.getByRole("radiogroup", { name: "July 2027" })).toBeInViewport({ ratio: 1 });
 });
 
+test("a list survives rows being filtered out as soon as they appear", async ({ page }) => {
+  await openPreview(page, { ledger: "household", path: "/items" });
+
+  for (let round = 0; round < 15; round += 1) {
+    await fillFields(page, { "Search items": "" });
+    await fillFields(page, { "Search items": "Netflix" });
+  }
+
+  await expect(getButton(page, /monthly/)).toHaveCount(1);
+});
+
 test("the largest ledger scrolls and confirms", async ({ page }) => {
   test.slow();
   await page.goto("/?ledger=largest");
