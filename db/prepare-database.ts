@@ -29,6 +29,8 @@ export async function prepareDatabase(
   // A pragma that returns a row must be read to its end, or its statement stays active.
   database.all(sql`pragma journal_mode = wal`);
   database.all(sql`pragma secure_delete = on`);
+  // The cache grows to this many KiB only in a large restore, which would otherwise spill to disk.
+  database.run(sql`pragma cache_size = -64000`);
 
   // With foreign keys on, a migration that rebuilds `items` would cascade to every other table.
   database.run(sql`pragma foreign_keys = off`);

@@ -10,6 +10,8 @@ import { findTrialEnd } from "../ledger/trials";
 // ical.js does not count the space that starts a continuation line, and RFC 5545 allows 75 octets.
 ICAL.foldLength = 74;
 
+const CALENDAR_HEADER = "BEGIN:VCALENDAR\r\nVERSION:2.0\r\nPRODID:-//Duedot//Renewals//EN\r\n";
+
 interface CalendarEvent {
   uid: string;
   date: LocalDate;
@@ -48,8 +50,8 @@ function listItemEvents(
   return events;
 }
 
-/** Returns the event in jCal (RFC 7265), the form that ical.js serializes. */
-function buildEventComponent({ uid, date, summary }: CalendarEvent, now: Timestamp): unknown[] {
+/** ical.js serializes the jCal form (RFC 7265), which escapes and folds the text. */
+function writeEvent({ uid, date, summary }: CalendarEvent, now: Timestamp): string {
   const properties = [
     ["uid", {}, "text", uid],
     ["dtstamp", {}, "date-time", now.replace(/\.\d+Z$/, "Z")],
@@ -58,7 +60,7 @@ function buildEventComponent({ uid, date, summary }: CalendarEvent, now: Timesta
     ["summary", {}, "text", summary],
     ["transp", {}, "text", "TRANSPARENT"],
   ];
-  return ["vevent", properties, []];
+  return ICAL.stringify(["vevent", properties, []]);
 }
 
 /** Writes single all-day events, because a recurrence rule for the 31st skips shorter months. */
@@ -68,16 +70,10 @@ export function writeCalendar(
   now: Timestamp,
   formatter: Formatter,
 ): string {
-  const events = trackedItems.flatMap((trackedItem) =>
-    listItemEvents(trackedItem, range, formatter),
+  const itemTexts = trackedItems.map((trackedItem) =>
+    listItemEvents(trackedItem, range, formatter)
+      .map((event) => writeEvent(event, now))
+      .join(""),
   );
-  const properties = [
-    ["version", {}, "text", "2.0"],
-    ["prodid", {}, "text", "-//Duedot//Renewals//EN"],
-  ];
-  return ICAL.stringify([
-    "vcalendar",
-    properties,
-    events.map((event) => buildEventComponent(event, now)),
-  ]);
+  return `${CALENDAR_HEADER}${itemTexts.join("")}END:VCALENDAR\r\n`;
 }
