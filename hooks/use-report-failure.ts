@@ -28,9 +28,9 @@ export function useReportFailure(): (
   userMessage: string,
 ) => void {
   const { device } = useServices();
-  const record = useRecordFailure();
+  const recordError = useRecordFailure();
   return (operation, error, userMessage) => {
-    record(operation, error);
+    recordError(operation, error);
     device.playHaptic("error");
     showToast("error", userMessage);
   };

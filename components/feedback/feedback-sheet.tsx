@@ -57,11 +57,11 @@ export function FeedbackSheet(): ReactElement {
     diagnostics,
     screenshotUris: screenshotNames.map(screenshotStore.getUri),
   };
-  const createSubmitHandler = (deliver: typeof sendFeedback): (() => void) =>
+  const createSubmitHandler = (deliverFeedback: typeof sendFeedback): (() => void) =>
     form.handleSubmit(
       (validText) => {
         Keyboard.dismiss();
-        return deliver({ ...submission, ...validText });
+        return deliverFeedback({ ...submission, ...validText });
       },
       () => device.playHaptic("error"),
     );

@@ -13,11 +13,11 @@ export function useConfirmOccurrences(): (
   newConfirmations: NewConfirmation[],
   successMessage: string,
 ) => Promise<boolean> {
-  const confirm = useCommand("confirm", confirmOccurrences);
-  const reverse = useCommand("undo-confirmation", reverseConfirmations);
+  const runConfirmation = useCommand("confirm", confirmOccurrences);
+  const runReversal = useCommand("undo-confirmation", reverseConfirmations);
 
   return async (newConfirmations, successMessage) => {
-    const result = await confirm(newConfirmations);
+    const result = await runConfirmation(newConfirmations);
     if (!result.ok) return false;
 
     let isUndone = false;
@@ -25,7 +25,7 @@ export function useConfirmOccurrences(): (
       if (isUndone) return;
       isUndone = true;
       toast.dismiss(toastId);
-      void reverse({ confirmationIds: result.output, reason: "Undone" });
+      void runReversal({ confirmationIds: result.output, reason: "Undone" });
     };
     const toastId = showToast("success", successMessage, {
       duration: UNDO_TOAST_MILLISECONDS,
