@@ -13,6 +13,7 @@ import { useSnapshot } from "@/hooks/use-queries";
 import { listCatalogueCategories } from "@/libs/catalogue/lookup";
 import type { ItemFormValues } from "@/libs/forms/item-form";
 import { findLastDueDate, findNextCancelByDate } from "@/libs/forms/item-form-preview";
+import type { ItemTerms } from "@/libs/ledger/records";
 
 import { useItemForm } from "./use-item-form";
 
@@ -58,11 +59,11 @@ function LabelGroup({ name, label, commonLabels }: LabelGroupProps): ReactElemen
   );
 }
 
-export function ContractGroups(): ReactElement {
+export function ContractGroups({ editedTerms }: { editedTerms: ItemTerms | null }): ReactElement {
   const { today, formatter } = useEnvironment();
   const { values, setValues } = useItemForm();
-  const lastDueDate = findLastDueDate(values);
-  const cancelByDate = findNextCancelByDate(values, today);
+  const lastDueDate = findLastDueDate(values, editedTerms);
+  const cancelByDate = findNextCancelByDate(values, editedTerms, today);
 
   return (
     <>

@@ -65,19 +65,19 @@ function ItemEditor({ source, mode }: ItemEditorProps): ReactElement {
   const [areOptionsVisible, setAreOptionsVisible] = useState(
     Boolean(source?.item.endDate ?? source?.item.noticePeriod),
   );
-  const isNewItem = source === null || mode === "duplicate";
+  const editedTerms = mode === "duplicate" ? null : source;
 
   const resolver: Resolver<ItemFormValues, unknown, ItemFields> = (values, ...options) =>
     zodResolver(createItemFormSchema(values, environment))(values, ...options);
   const form = useForm({ defaultValues: useInitialValues({ source, mode }), resolver });
 
   const saveItem = async (fields: ItemFields): Promise<boolean> => {
-    if (isNewItem) {
+    if (editedTerms === null) {
       const itemId = await saveNewItem(fields, source);
       if (itemId !== null) router.replace(getItemHref(itemId));
       return itemId !== null;
     }
-    const isSaved = await saveEdit(fields, source);
+    const isSaved = await saveEdit(fields, editedTerms);
     if (isSaved) closeScreen();
     return isSaved;
   };
@@ -90,7 +90,7 @@ function ItemEditor({ source, mode }: ItemEditorProps): ReactElement {
       onSubmit={saveItem}
     >
       <NameAndPriceCard isBlankItem={source === null} />
-      <KindAndScheduleFields isNewItem={isNewItem} />
+      <KindAndScheduleFields editedTerms={editedTerms} />
       <ReminderGroup />
       <Group>
         <TextField name="notes" label="Notes" multiline />
@@ -98,7 +98,7 @@ function ItemEditor({ source, mode }: ItemEditorProps): ReactElement {
           <LinkRow label="More options" onPress={() => setAreOptionsVisible(true)} />
         )}
       </Group>
-      {areOptionsVisible && <ContractGroups />}
+      {areOptionsVisible && <ContractGroups editedTerms={editedTerms} />}
     </FormSheet>
   );
 }

@@ -13,7 +13,13 @@ import { useEnvironment } from "@/hooks/use-environment";
 import { capitalizeText, KIND_LABELS, NAMED_CYCLES } from "@/libs/display/labels";
 import { listNextDueDates } from "@/libs/forms/item-form-preview";
 import { addDays, type LocalDate } from "@/libs/ledger/local-date";
-import { CYCLE_UNITS, ITEM_KINDS, type Cycle, type ItemKind } from "@/libs/ledger/records";
+import {
+  CYCLE_UNITS,
+  ITEM_KINDS,
+  type Cycle,
+  type ItemKind,
+  type ItemTerms,
+} from "@/libs/ledger/records";
 import { isSameCycle } from "@/libs/ledger/schedule";
 
 import { useItemForm } from "./use-item-form";
@@ -58,9 +64,9 @@ function CycleControl(): ReactElement {
   );
 }
 
-function useDatePreview(): string | null {
+function useDatePreview(editedTerms: ItemTerms | null): string | null {
   const { today, formatter } = useEnvironment();
-  const dates = listNextDueDates(useItemForm().values, today)?.map((date) =>
+  const dates = listNextDueDates(useItemForm().values, editedTerms, today)?.map((date) =>
     formatter.formatDate(date),
   );
   if (!dates) return null;
@@ -69,10 +75,15 @@ function useDatePreview(): string | null {
     : "No renewal is projected from today on.";
 }
 
-export function KindAndScheduleFields({ isNewItem }: { isNewItem: boolean }): ReactElement {
+export function KindAndScheduleFields({
+  editedTerms,
+}: {
+  editedTerms: ItemTerms | null;
+}): ReactElement {
+  const isNewItem = editedTerms === null;
   const { today } = useEnvironment();
   const { values, setValues } = useItemForm();
-  const datePreview = useDatePreview();
+  const datePreview = useDatePreview(editedTerms);
   const [isDueDateChosen, setIsDueDateChosen] = useState(!isNewItem);
   const defaultTrialEnd = addDays(today, DEFAULT_TRIAL_DAY_COUNT);
 

@@ -4,7 +4,7 @@ import { isSameMoney, type Money } from "./money";
 import type { TrackedItem } from "./occurrences";
 import { buildPriceSegment, findSegmentInForce, getPriceInForce } from "./prices";
 import { listProjectedDates } from "./projection";
-import type { Item, PriceSegment } from "./records";
+import type { Cycle, Item, PriceSegment } from "./records";
 import { isSameCycle } from "./schedule";
 import {
   buildHistoryEvent,
@@ -23,7 +23,7 @@ export interface ItemEdit {
   trackingStartDate: LocalDate | null;
 }
 
-function isScheduleChanged(item: Item, fields: ItemFields): boolean {
+export function isScheduleChanged(item: Item, fields: Cycle & Pick<Item, "anchorDate">): boolean {
   return item.anchorDate !== fields.anchorDate || !isSameCycle(item, fields);
 }
 

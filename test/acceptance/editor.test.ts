@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { pauseItem } from "@/db/commands/items";
+
 import {
   createTestApp,
   fillFields,
@@ -163,6 +165,21 @@ test("a first due date after the end date is refused in a toast and beside the e
   await pressButtons("Save");
 
   expect(screen.getAllByText("The end date can’t be before the first due date.")).toHaveLength(2);
+});
+
+test("the date preview of a paused item stops at its pause", async () => {
+  const itemId = app.addItem();
+  app.runCommand(pauseItem, { itemId, date: "2027-02-01" });
+
+  await app.launchApp(`/edit-item?itemId=${itemId}`);
+
+  expect(screen.getByText("Projected: Jan 15")).toBeOnTheScreen();
+});
+
+test("the date preview of an unchanged schedule begins at its tracking start", async () => {
+  await app.launchApp(`/edit-item?itemId=${app.addItem({ trackingStartDate: "2027-03-15" })}`);
+
+  expect(screen.getByText("Projected: Mar 15 · Apr 15 · May 15")).toBeOnTheScreen();
 });
 
 test("converting a trial to paid projects renewals after its end", async () => {
